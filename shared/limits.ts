@@ -1,0 +1,15 @@
+export const LIMITS = {
+  wallets: 50,
+  contacts: 2_000,
+  nameLength: 64,
+  noteLength: 200,
+  textBytes: 4_096,
+  passphraseBytes: 256,
+  pathDepth: 10,
+  backupBytes: 5_000_000,
+  backupRounds: { min: 310_000, max: 2_000_000 },
+  backupPasswordLength: 10,
+  trustLines: 5_000,
+  symbolsPerRequest: 50,
+  requestBodyBytes: 4_096,
+} as const;
