@@ -1,0 +1,56 @@
+import { XRP, type Token } from "@shared/assets";
+import type { LedgerClient } from "@shared/ledger/client";
+import type { Pool } from "@shared/ledger/exchange";
+import { noneOn } from "@shared/ledger/rpc";
+import { MINUTE, SECOND } from "@shared/time";
+import { createCache, type Cache } from "../cache";
+import { validatedIndex } from "../validatedIndex";
+import type { PoolSource } from "./market";
+
+const USUAL_LEDGER_TIME = 4 * SECOND;
+const CLOSE_ENOUGH = MINUTE;
+const MAX_GUESSES = 6;
+
+/** Pool reserves, now and in the past, from a ledger node. */
+export class LedgerPools implements PoolSource {
+  private readonly latest: Cache<number>;
+  private readonly anchor: Cache<{ index: number; time: number }>;
+  private readonly indexAt = createCache<number | undefined>(500);
+
+  constructor(
+    private readonly ledger: LedgerClient,
+    private readonly archive: LedgerClient,
+    now: () => number,
+  ) {
+    this.latest = createCache(1, { now, ttl: 10 * SECOND });
+    this.anchor = createCache(1, { now, ttl: MINUTE });
+  }
+
+  async current(token: Token): Promise<Pool | undefined> {
+    if (token.currency === XRP.currency) return undefined;
+    const index = await this.latest("index", () => validatedIndex(this.ledger));
+    return this.ledger.pool(token, index).catch(noneOn("issueMalformed", "invalidParams"));
+  }
+
+  async past(token: Token, time: number): Promise<Pool | undefined> {
+    const index = await this.indexAt(String(time), () => this.findLedger(time));
+    return index ? this.archive.pool(token, index).catch(noneOn("lgrNotFound")) : undefined;
+  }
+
+  /** Guesses from the usual pace of ledgers, then corrects by the pace actually found. */
+  private async findLedger(time: number): Promise<number | undefined> {
+    const newest = await this.anchor("header", () => this.archive.header("validated"));
+    let known = newest;
+    let pace = USUAL_LEDGER_TIME;
+    for (let guesses = 0; Math.abs(known.time - time) > CLOSE_ENOUGH; guesses++) {
+      const index = Math.min(newest.index, known.index - Math.round((known.time - time) / pace));
+      if (index === known.index) break;
+      if (index < 1 || guesses === MAX_GUESSES) return undefined;
+      const found = await this.archive.header(index).catch(noneOn("lgrNotFound"));
+      if (!found) return undefined;
+      pace = (known.time - found.time) / (known.index - found.index) || pace;
+      known = found;
+    }
+    return known.index;
+  }
+}
