@@ -1,0 +1,38 @@
+import type { Clock } from "@/ports";
+import { MINUTE } from "@shared/time";
+
+/** Android counts its own share sheet, picker and prompts as leaving the app. */
+const EXCURSION_GRACE = MINUTE;
+
+/** Decides when time away from the app must end in the Lock screen. */
+export class AutoLock {
+  private away: { wall: number; uptime: number; allowed: number } | undefined;
+  private excursions = 0;
+
+  constructor(private readonly clock: Clock) {}
+
+  /** True if the app must lock at once. */
+  left(minutes: number): boolean {
+    const allowed = Math.max(minutes * MINUTE, this.excursions > 0 ? EXCURSION_GRACE : 0);
+    this.away ??= { wall: this.clock.now(), uptime: this.clock.uptime(), allowed };
+    return this.away.allowed === 0;
+  }
+
+  /** Uptime stops while the phone sleeps and the date can be set back, so either can lock. */
+  returned(): boolean {
+    const { away, clock } = this;
+    this.away = undefined;
+    if (!away) return false;
+    const byWall = clock.now() - away.wall;
+    return byWall < 0 || Math.max(byWall, clock.uptime() - away.uptime) >= away.allowed;
+  }
+
+  async excursion<Value>(work: () => Promise<Value>): Promise<Value> {
+    this.excursions++;
+    try {
+      return await work();
+    } finally {
+      this.excursions--;
+    }
+  }
+}

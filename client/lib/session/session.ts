@@ -1,0 +1,58 @@
+import { createStore } from "zustand/vanilla";
+import type { StoredRecord } from "../store/record";
+import type { Vault } from "../vault/vault";
+
+export type Phase =
+  | "starting"
+  | "storage-unavailable"
+  | "records-damaged"
+  | "keys-missing"
+  | "new"
+  | "locked"
+  | "open";
+
+type AnyRecord = Pick<StoredRecord<unknown>, "key" | "load" | "setAside">;
+
+const PHASES = { empty: "new", ready: "locked", "keys-missing": "keys-missing" } as const;
+
+/** Which part of the app the user may see. */
+export class Session {
+  readonly phase = createStore<Phase>(() => "starting");
+  damaged: AnyRecord[] = [];
+
+  constructor(
+    private readonly vault: Vault,
+    private readonly records: AnyRecord[],
+  ) {}
+
+  async start(): Promise<void> {
+    try {
+      const [condition, ...readable] = await Promise.all([
+        this.vault.load(),
+        ...this.records.map((one) => one.load()),
+      ]);
+      this.damaged = this.records.filter((_, index) => !readable[index]);
+      this.phase.setState(this.damaged.length > 0 ? "records-damaged" : PHASES[condition]);
+    } catch {
+      this.phase.setState("storage-unavailable");
+    }
+  }
+
+  async startWithoutDamaged(): Promise<void> {
+    for (const record of this.damaged) await record.setAside();
+    await this.start();
+  }
+
+  open(): void {
+    this.phase.setState("open");
+  }
+
+  lock(): void {
+    if (this.phase.getState() === "open") this.phase.setState("locked");
+  }
+
+  async erase(): Promise<void> {
+    await this.vault.erase();
+    await this.start();
+  }
+}

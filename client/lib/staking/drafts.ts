@@ -1,0 +1,41 @@
+import * as z from "zod/mini";
+import type { KeyValueStore } from "@/ports";
+import type { StakeOverview } from "@shared/api/staking";
+import { countField, decimalField } from "@shared/fields";
+import { bridgeMemo } from "@shared/staking/payments";
+import type { BridgePins } from "@shared/staking/pins";
+import { transactionOf, type OutboxEntry } from "../payments/outboxEntry";
+import { StoredRecord } from "../store/record";
+
+// A released format. `nonce` is the approval's.
+const draftFormat = z.object({ amountXrp: decimalField, nonce: countField });
+
+/** The amount of a stake between its two signatures. How far it has got is never stored. */
+export type StakeDraft = z.infer<typeof draftFormat>;
+
+export function draftsRecord(store: KeyValueStore): StoredRecord<Record<string, StakeDraft>> {
+  return new StoredRecord(store, "stakeDrafts", z.record(z.string(), draftFormat), {});
+}
+
+export type DraftStage = "approving" | "stalled" | "ready";
+
+/** Undefined if the approval was never sent, or the deposit has been. */
+export function draftStage(
+  draft: StakeDraft,
+  overview: StakeOverview | undefined,
+  outbox: readonly OutboxEntry[],
+  pins: BridgePins,
+): DraftStage | undefined {
+  const nonce = BigInt(draft.nonce);
+  const sent = outbox
+    .filter(({ status }) => status !== "failed")
+    .flatMap((entry) => bridgeMemo(transactionOf(entry), pins)?.instruction ?? []);
+  if (sent.some((one) => one.step === "deposit" && one.nonce > nonce)) return undefined;
+  if (overview?.approval?.nonce === nonce) return "ready";
+  if (overview?.pendingStep?.step === "approve")
+    return overview.pendingStep.remedy ? "stalled" : "approving";
+  const unseen = (overview?.nonce ?? nonce) <= nonce;
+  return unseen && sent.some((one) => one.step === "approve" && one.nonce === nonce)
+    ? "approving"
+    : undefined;
+}
