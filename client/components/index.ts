@@ -1,0 +1,18 @@
+export { Button, IconButton } from "./Button";
+export { Card, CardBlock, CardSlice, Panel, SectionTitle } from "./Card";
+export { Checkbox, Pills } from "./Choices";
+export { AddressBlock, CopyFact, Fact } from "./Fact";
+export { Field } from "./Field";
+export { AssetTile, Icon, Tile, type IconName } from "./Icon";
+export { Keypad } from "./Keypad";
+export { Column, Inline } from "./Layout";
+export { Mark } from "./Mark";
+export { Footnote, Notice, Tag } from "./Notice";
+export { Row, SwitchRow } from "./Row";
+export { FormScreen, Frame, List, Screen } from "./Screen";
+export { ChoiceSheet, Option, Sheet } from "./Sheet";
+export { Headline, Placeholder, Progress, Skeleton } from "./States";
+export { Hero, Text } from "./Text";
+export { Timeline, type Milestone } from "./Timeline";
+export { Touchable } from "./Touchable";
+export { WordGrid } from "./WordGrid";
