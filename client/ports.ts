@@ -32,6 +32,13 @@ export interface BiometricStore {
   clear(): Promise<void>;
 }
 
+/** The marks come from the device's region settings, which can differ from its language's. */
+export interface Locale {
+  languageTag: string;
+  decimalSeparator: string | null;
+  digitGroupingSeparator: string | null;
+}
+
 export interface Clock {
   now(): number;
   /** Milliseconds that setting the date cannot move. */
@@ -75,7 +82,7 @@ export interface Files {
 /** All that an entry point hands to the app. */
 export interface Ports {
   config: BuildConfig;
-  locale: string;
+  locale: Locale;
   clock: Clock;
   randomBytes(length: number): Uint8Array;
   fastPbkdf2: Pbkdf2 | undefined;

@@ -1,8 +1,13 @@
 import { Router, type Request } from "express";
 import * as z from "zod/mini";
 import { ApiError } from "@shared/api/errors";
-import { CHART_RANGES, currenciesBody, displayCurrencyField } from "@shared/api/market";
-import { quotesBody, seriesBody } from "@shared/api/market";
+import {
+  CHART_RANGES,
+  currenciesBody,
+  displayCurrencyField,
+  quotesBody,
+  seriesBody,
+} from "@shared/api/market";
 import { addressField, currencyField } from "@shared/fields";
 import { LIMITS } from "@shared/limits";
 import { checked, endpoint } from "../http/endpoint";

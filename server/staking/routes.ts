@@ -1,7 +1,12 @@
 import { Router, type Request } from "express";
 import * as z from "zod/mini";
-import { overviewBody, paramsBody, positionBody } from "@shared/api/staking";
-import { registrationBody, unstakeBody } from "@shared/api/staking";
+import {
+  overviewBody,
+  paramsBody,
+  positionBody,
+  registrationBody,
+  unstakeBody,
+} from "@shared/api/staking";
 import { addressField, hashField } from "@shared/fields";
 import { checked, endpoint } from "../http/endpoint";
 import type { Staking } from "./staking";

@@ -1,6 +1,11 @@
 import { ApiError } from "@shared/api/errors";
-import type { Position, Registration, StakeOverview, StakeParams } from "@shared/api/staking";
-import type { UnstakeAnswer } from "@shared/api/staking";
+import type {
+  Position,
+  Registration,
+  StakeOverview,
+  StakeParams,
+  UnstakeAnswer,
+} from "@shared/api/staking";
 import type { LedgerClient } from "@shared/ledger/client";
 import { BLOCKER_TEXT, blockerOf } from "@shared/staking/blockers";
 import { bridgeMemo } from "@shared/staking/payments";

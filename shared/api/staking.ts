@@ -79,12 +79,14 @@ const stray = z.object({
   nextAction: z.nullable(action),
 });
 
+const bips = countField.check(z.lt(10_000));
+
 const fees = z.object({
-  mintBips: countField,
+  mintBips: bips,
   minMintFee: xrpField,
   executorFee: xrpField,
-  systemBips: countField,
-  agentBips: countField,
+  systemBips: bips,
+  agentBips: bips,
   minRedemption: xrpField,
 });
 

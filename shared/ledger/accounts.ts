@@ -74,9 +74,7 @@ const line = z.pipe(
     no_ripple_peer: flag,
     peer_authorized: flag,
     freeze_peer: flag,
-    deep_freeze_peer: flag,
     freeze: flag,
-    deep_freeze: flag,
     quality_in: z.optional(countField),
     quality_out: z.optional(countField),
   }),
@@ -87,7 +85,7 @@ const line = z.pipe(
     issuerBlocksTransfer: raw.no_ripple_peer,
     approved: raw.peer_authorized,
     frozen: raw.freeze_peer,
-    deepFrozen: raw.deep_freeze_peer || raw.deep_freeze,
+
     frozenByHolder: raw.freeze,
     hasQuality: Boolean(raw.quality_in || raw.quality_out),
   })),

@@ -2,8 +2,15 @@ import { getBalanceChanges, rippleTimeToUnixTime, type TransactionMetadata } fro
 import * as z from "zod/mini";
 import { Decimal, sum } from "../amounts";
 import { fromLedgerAmount, xrpAmount, type Amount } from "../assets";
-import { bigintField, countField, currencyField, hashField, hexField } from "../fields";
-import { tagField, tokenValueField } from "../fields";
+import {
+  bigintField,
+  countField,
+  currencyField,
+  hashField,
+  hexField,
+  tagField,
+  tokenValueField,
+} from "../fields";
 import { attempt } from "../result";
 
 export const SUCCESS = "tesSUCCESS";

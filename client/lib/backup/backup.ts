@@ -51,7 +51,7 @@ async function accountOf({
 
 export async function verifyBackup(
   { wallets, contacts }: BackupContents,
-  onChecked?: () => void,
+  onChecked?: (wallets: number) => void,
 ): Promise<Result<VerifiedBackup, BackupProblem>> {
   if (wallets.length > LIMITS.wallets) return refuse({ kind: "too-many-wallets" });
   if (contacts.length > LIMITS.contacts) return refuse({ kind: "too-many-contacts" });
@@ -65,7 +65,7 @@ export async function verifyBackup(
     if (!sound || verified.some(({ address }) => address === wallet.address))
       return refuse({ kind: "bad-contents" });
     verified.push({ ...account, label: wallet.label, createdAt: wallet.createdAt });
-    onChecked?.();
+    onChecked?.(verified.length);
   }
   return accept({ wallets: verified, contacts });
 }
@@ -75,7 +75,6 @@ export async function restoreBackup(
   backup: VerifiedBackup,
   vault: OpenVault,
   book: StoredRecord<Contact[]>,
-  onSaved?: () => void,
 ): Promise<Result<RestoreSummary, BackupProblem>> {
   const present = new Set(book.data.flatMap((contact) => [contact.id, recipientKey(contact)]));
   const absent = backup.contacts.filter(
@@ -84,7 +83,7 @@ export async function restoreBackup(
   if (book.data.length + absent.length > LIMITS.contacts)
     return refuse({ kind: "too-many-contacts" });
 
-  const added = await vault.add(backup.wallets, onSaved);
+  const added = await vault.add(backup.wallets);
   if (!added.ok) return added;
   await book.update((contacts) => withContacts(contacts, absent));
 

@@ -1,3 +1,4 @@
+import type { Locale } from "@/ports";
 import { toXrp, type Drops } from "@shared/amounts";
 import type { Amount, Asset } from "@shared/assets";
 import type { NetworkName } from "@shared/networks";
@@ -20,12 +21,12 @@ export interface Format extends NumberFormat, DateFormat {
   roughXrp(drops: Drops): string;
 }
 
-export function createFormat(locale: string, network: NetworkName, now: () => number): Format {
+export function createFormat(locale: Locale, network: NetworkName, now: () => number): Format {
   const numbers = numberFormat(locale);
   const identify = assetIdentifier(network);
   return {
     ...numbers,
-    ...dateFormat(locale, now),
+    ...dateFormat(locale.languageTag, now),
     identify,
     amount: ({ asset, value }) => `${numbers.exact(value)} ${identify(asset).label}`,
     briefAmount: ({ asset, value }, decimals) =>

@@ -1,4 +1,5 @@
 import type BigNumber from "bignumber.js";
+import type { Locale } from "@/ports";
 import { Decimal } from "@shared/amounts";
 
 type Value = BigNumber.Value;
@@ -20,11 +21,12 @@ export interface NumberFormat {
 
 const FIGURE = /\p{Nd}(?:[.,٫](\p{Nd}+))?/u;
 
-/** Intl supplies the locale's marks. It is never given an amount, which it would make a float. */
-export function numberFormat(locale: string): NumberFormat {
-  const marks = new Intl.NumberFormat(locale).format(11_111.5).match(/[^\p{Nd}]/gu) ?? [];
-  const decimalMark = marks.at(-1) === "," ? "," : ".";
-  const groupSeparator = marks.length < 2 ? "" : marks[0]?.replace("٬", ",");
+/** Intl only places a currency's sign around a zero: given an amount, it would make it a float. */
+export function numberFormat(locale: Locale): NumberFormat {
+  const decimalMark = locale.decimalSeparator === "," ? "," : ".";
+  const groupSeparator = (locale.digitGroupingSeparator ?? "")
+    .replace(/[^.'’\s]/g, ",")
+    .replace(decimalMark, "");
   const style = { decimalSeparator: decimalMark, groupSeparator, groupSize: 3 };
   const zeroIn = new Map<string, string>();
 
@@ -44,7 +46,7 @@ export function numberFormat(locale: string): NumberFormat {
     if (currency === "XRP") return `${brief(value, Math.max(2, leastDecimals))} XRP`;
     const zero =
       zeroIn.get(currency) ??
-      new Intl.NumberFormat(locale, { style: "currency", currency }).format(0);
+      new Intl.NumberFormat(locale.languageTag, { style: "currency", currency }).format(0);
     zeroIn.set(currency, zero);
     const decimals = Math.max(FIGURE.exec(zero)?.[1]?.length ?? 0, leastDecimals);
     const smallest = new Decimal(1).shiftedBy(-decimals);

@@ -1,5 +1,12 @@
-import { Decimal, MAX_DROPS, MAX_TOKEN_VALUE, MIN_TOKEN_VALUE } from "@shared/amounts";
-import { TOKEN_DIGITS, toXrp, XRP_DECIMALS } from "@shared/amounts";
+import {
+  Decimal,
+  MAX_DROPS,
+  MAX_TOKEN_VALUE,
+  MIN_TOKEN_VALUE,
+  TOKEN_DIGITS,
+  toXrp,
+  XRP_DECIMALS,
+} from "@shared/amounts";
 import { currencyText, isToken, type Amount, type Asset } from "@shared/assets";
 import { accept, refuse } from "@shared/result";
 import { asciiDigits, readText, type Reading } from "./text";

@@ -1,3 +1,5 @@
+import type { Result } from "@shared/result";
+
 export type SecretKind = "phrase" | "seed" | "numbers" | "address";
 
 export type InputProblem =
@@ -73,4 +75,11 @@ export function describeInput(problem: InputProblem): string {
     default:
       return FIXED_TEXT[problem.kind];
   }
+}
+
+/** The error to show beside a field. One that is merely empty gets none. */
+export function errorOf(reading: Result<unknown, InputProblem>): string | undefined {
+  return reading.ok || reading.problem.kind === "empty"
+    ? undefined
+    : describeInput(reading.problem);
 }

@@ -9,7 +9,7 @@ import { lineOf } from "../tokens/transfer";
 import { ceilingFor, conversion, quoteMove, type MoveOrder, type MoveQuote } from "./quote";
 
 export const QUOTE_LIFETIME = 30 * SECOND;
-export const SLIPPAGE = { min: "0.1", max: "5" };
+export const SLIPPAGE_CHOICES = ["0.1", "0.5", "1", "2", "3", "5"];
 export const HIGH_IMPACT_PERCENT = 5;
 
 /** With Amount at the quote, a better price would spend less and leave dust behind. */

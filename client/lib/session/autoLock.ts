@@ -7,13 +7,13 @@ const EXCURSION_GRACE = MINUTE;
 /** Decides when time away from the app must end in the Lock screen. */
 export class AutoLock {
   private away: { wall: number; uptime: number; allowed: number } | undefined;
-  private excursions = 0;
+  private readonly excursions = new Set<Promise<unknown>>();
 
   constructor(private readonly clock: Clock) {}
 
   /** True if the app must lock at once. */
   left(minutes: number): boolean {
-    const allowed = Math.max(minutes * MINUTE, this.excursions > 0 ? EXCURSION_GRACE : 0);
+    const allowed = Math.max(minutes * MINUTE, this.onExcursion ? EXCURSION_GRACE : 0);
     this.away ??= { wall: this.clock.now(), uptime: this.clock.uptime(), allowed };
     return this.away.allowed === 0;
   }
@@ -27,12 +27,17 @@ export class AutoLock {
     return byWall < 0 || Math.max(byWall, clock.uptime() - away.uptime) >= away.allowed;
   }
 
-  async excursion<Value>(work: () => Promise<Value>): Promise<Value> {
-    this.excursions++;
-    try {
-      return await work();
-    } finally {
-      this.excursions--;
-    }
+  get onExcursion(): boolean {
+    return this.excursions.size > 0;
+  }
+
+  excursion<Value>(work: () => Promise<Value>): Promise<Value> {
+    const trip = work().finally(() => this.excursions.delete(trip));
+    this.excursions.add(trip);
+    return trip;
+  }
+
+  async afterExcursions(): Promise<void> {
+    await Promise.allSettled(this.excursions);
   }
 }

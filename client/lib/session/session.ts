@@ -2,12 +2,14 @@ import { createStore } from "zustand/vanilla";
 import type { StoredRecord } from "../store/record";
 import type { Vault } from "../vault/vault";
 
+/** `new`: there is no vault yet. `adding`: it is unlocked, and the user is adding its first wallet. */
 export type Phase =
   | "starting"
   | "storage-unavailable"
   | "records-damaged"
   | "keys-missing"
   | "new"
+  | "adding"
   | "locked"
   | "open";
 
@@ -43,12 +45,22 @@ export class Session {
     await this.start();
   }
 
-  open(): void {
-    this.phase.setState("open");
+  get unlocked(): boolean {
+    return ["open", "adding"].includes(this.phase.getState());
+  }
+
+  /** Only for a caller that has just opened the vault. */
+  unlock(): void {
+    this.phase.setState(this.vault.wallets.getState().length > 0 ? "open" : "adding");
+  }
+
+  /** Moves between Home and Onboarding after wallets come or go. It never unlocks. */
+  followWallets(): void {
+    if (this.unlocked) this.unlock();
   }
 
   lock(): void {
-    if (this.phase.getState() === "open") this.phase.setState("locked");
+    if (this.unlocked) this.phase.setState("locked");
   }
 
   async erase(): Promise<void> {

@@ -1,9 +1,16 @@
 import { larger, toDrops, type Drops } from "@shared/amounts";
-import type { BridgeFees, Position, StakeParams, StepName } from "@shared/api/staking";
+import type {
+  BridgeFees,
+  Position,
+  StakeOverview,
+  StakeParams,
+  StepName,
+} from "@shared/api/staking";
 import type { AccountState } from "@shared/ledger/accounts";
 import { blockerOf } from "@shared/staking/blockers";
 import { EXIT_STEPS, minimumStake, stepFee } from "@shared/staking/fees";
 import { MEMO_FORMAT, sameFlareAddress, type BridgePins } from "@shared/staking/pins";
+import { maySign } from "@shared/staking/positions";
 import type { Funds } from "../account/funds";
 import type { PaymentProblem } from "../payments/problems";
 import { stepsLeft } from "./position";
@@ -37,10 +44,11 @@ type PayoutFlags = Pick<AccountState, "requiresTag" | "approvesSenders" | "refus
 /** What stands in the way of a step, whatever its amount. */
 export function stepProblem(
   step: StepName,
-  params: StakeParams,
+  { blockers, pendingStep }: StakeOverview,
   account: PayoutFlags | undefined,
 ): PaymentProblem | undefined {
-  const blocker = blockerOf(step, params.blockers);
+  if (!maySign(step, pendingStep)) return { kind: "step-pending" };
+  const blocker = blockerOf(step, blockers);
   if (blocker) return { kind: "bridge-blocked", blocker };
   // An agent whose payment bounces keeps the money.
   const bounces = account?.requiresTag || account?.approvesSenders || account?.refusesXrp;
@@ -53,8 +61,18 @@ export function costOfSteps(steps: number, fees: BridgeFees, ledgerFee: Drops): 
   return BigInt(steps) * (stepFee(fees) + ledgerFee);
 }
 
-export function stepsToFinish(positions: readonly Position[]): number {
+function stepsToFinish(positions: readonly Position[]): number {
   return positions.reduce((steps, position) => steps + stepsLeft(position), 0);
+}
+
+/** What finishing the open stakes will cost. With no word from the server, it assumes the worst. */
+export function neededForStakes(
+  overview: StakeOverview | undefined,
+  unreported: number,
+  ledgerFee: Drops,
+): Drops {
+  const steps = stepsToFinish(overview?.positions ?? []) + unreported * EXIT_STEPS;
+  return costOfSteps(steps, overview?.fees ?? FEE_CAPS, ledgerFee);
 }
 
 /** Keeps enough for the approval, for leaving twice over, and for the stakes already open. */

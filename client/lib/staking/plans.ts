@@ -1,11 +1,11 @@
 import { larger, toXrp, type Drops } from "@shared/amounts";
-import type { NextAction, StakeOverview } from "@shared/api/staking";
+import type { NextAction, StakeOverview, Stray } from "@shared/api/staking";
 import { accept, refuse } from "@shared/result";
 import { bridged, EXIT_STEPS, paidOut, paymentFor, stepFee } from "@shared/staking/fees";
 import { encodeMemo, type Instruction } from "@shared/staking/memo";
 import { bridgePayment } from "@shared/staking/payments";
 import { PINS, sameFlareAddress } from "@shared/staking/pins";
-import { maySign } from "@shared/staking/positions";
+
 import type { Trails } from "../account/trails";
 import type { Backend } from "../backend";
 import type { Outbox } from "../payments/outbox";
@@ -53,7 +53,7 @@ function bridgePlan({ backend, trails, outbox }: StakingParts, choose: ChooseSte
     const chosen = await choose(overview, context);
     if (!chosen.ok) return chosen;
     const { instruction, pays = stepFee(fees), forecast } = chosen.value;
-    if (!maySign(instruction.step, overview.pendingStep)) return refuse({ kind: "step-pending" });
+
     const problem = stepProblem(instruction.step, overview, account);
     if (problem) return refuse(problem);
     if (pays > funds.spendable) return refuse({ kind: "step-unaffordable", drops: pays });
@@ -86,8 +86,6 @@ export function approvalPlan(parts: StakingParts, payment: Drops): Plan {
       stepProblem("approve", overview, account) ??
       sizeProblem(payment, overview, mostStakeable(funds, fees, overview.positions));
     if (problem) return refuse(problem);
-    if (overview.pendingStep) return refuse({ kind: "step-pending" });
-
     // Saved before signing, so that no crash can leave an approval without its amount.
     const draft = { amountXrp: toXrp(payment), nonce: Number(nonce) };
     if (!Number.isSafeInteger(draft.nonce)) return refuse({ kind: "bridge-mismatch" });
@@ -108,8 +106,6 @@ export function depositPlan(parts: StakingParts, payment: Drops): Plan {
     const problem =
       stepProblem("deposit", overview, account) ?? sizeProblem(payment, overview, most);
     if (problem) return refuse(problem);
-    if (overview.pendingStep) return refuse({ kind: "step-pending" });
-
     const amount = bridged(payment, fees);
     if (!overview.approval || overview.allowance < amount)
       return refuse({ kind: "approval-needed" });
@@ -156,10 +152,16 @@ export function positionPlan(parts: StakingParts, id: string): Plan {
   });
 }
 
-/** A step that belongs to no position: a stray's next one, or a stalled one's remedy. */
-export function loosePlan(
-  parts: StakingParts,
-  pick: (overview: StakeOverview) => NextAction | null | undefined,
-): Plan {
-  return bridgePlan(parts, async (overview) => stepFor(pick(overview), overview));
+/** Signs a stalled step again, with the same nonce. */
+export function remedyPlan(parts: StakingParts): Plan {
+  return bridgePlan(parts, async (overview) => stepFor(overview.pendingStep?.remedy, overview));
+}
+
+export function strayPlan(parts: StakingParts, { kind, availableAt }: Stray): Plan {
+  return bridgePlan(parts, async (overview) => {
+    const stray = overview.strays.find(
+      (one) => one.kind === kind && one.availableAt === availableAt,
+    );
+    return stepFor(stray?.nextAction, overview);
+  });
 }

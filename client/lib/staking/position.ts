@@ -15,8 +15,8 @@ export function isMoving({ stage }: Position): boolean {
 }
 
 /** An active position can be unstaked, but does not ask to be. */
-export function needsUser({ status, nextAction }: Position): boolean {
-  return nextAction !== null && status !== "active";
+export function needsUser({ status, stage, nextAction }: Position): boolean {
+  return stage === "stranded" || (nextAction !== null && status !== "active");
 }
 
 export function lastStep({ steps }: Position, name: StepName): PositionStep | undefined {

@@ -49,3 +49,16 @@ export function withContacts(contacts: Contact[], changed: Contact[]): Contact[]
   const byId = new Map([...contacts, ...changed].map((contact) => [contact.id, contact]));
   return [...byId.values()].sort((a, b) => (searchText(a) < searchText(b) ? -1 : 1));
 }
+
+const indexes = new WeakMap<Contact[], Map<string, Contact[]>>();
+
+export function contactsAt(contacts: Contact[], address: string): Contact[] {
+  let index = indexes.get(contacts);
+  if (!index) {
+    indexes.set(contacts, (index = new Map()));
+    for (const contact of contacts) {
+      if (!index.get(contact.address)?.push(contact)) index.set(contact.address, [contact]);
+    }
+  }
+  return index.get(address) ?? [];
+}

@@ -67,10 +67,7 @@ export class OpenVault {
   }
 
   /** Skips duplicates, and gives the addresses that were added or gained their key. */
-  add(
-    wallets: NewWallet[],
-    onSaved?: () => void,
-  ): Promise<Result<string[], { kind: "too-many-wallets" }>> {
+  add(wallets: NewWallet[]): Promise<Result<string[], { kind: "too-many-wallets" }>> {
     const { slots, ports } = this.parts;
     return this.use(async (key) => {
       await slots.loadUnlisted();
@@ -88,7 +85,6 @@ export class OpenVault {
         await slots.write({ wallet: { ...wallet, label }, sealed });
         // No address is shown until its saved secret has been opened again.
         if (sealed) this.contentsOf(key, wallet.address);
-        onSaved?.();
       }
       return accept(wanted.map(({ address }) => address));
     });

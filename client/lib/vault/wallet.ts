@@ -8,6 +8,11 @@ export const PASSCODE_LENGTH = 6;
 export const ALGORITHMS = ["secp256k1", "ed25519"] as const;
 export type Algorithm = (typeof ALGORITHMS)[number];
 
+export const ALGORITHM_NAMES: Record<Algorithm, string> = {
+  secp256k1: "secp256k1",
+  ed25519: "Ed25519",
+};
+
 export function textUpTo(characters: number): z.ZodMiniString<string> {
   return z
     .string()
