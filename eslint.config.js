@@ -21,7 +21,7 @@ const zones = [
   only(["client/App.tsx", "client/navigation"], "client/device"),
   inClient("lib"),
   inClient("device"),
-  inClient("constants"),
+  only("client/constants", "client", ["constants"]),
   inClient("hooks", "lib"),
   inClient("components", "lib/format", "hooks/ui"),
   inClient("screens", "hooks", "components", "lib", "navigation/types.ts"),
@@ -67,5 +67,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  { files: ["test/{e2e,screenshots}/**"], rules: { "no-empty-pattern": "off" } },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);

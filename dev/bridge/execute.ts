@@ -3,8 +3,11 @@ import {
   decodeFunctionData,
   encodeAbiParameters,
   encodeEventTopics,
+  isAddressEqual,
+  parseAbi,
+  parseAbiParameters,
+  zeroAddress,
 } from "viem";
-import { isAddressEqual, parseAbi, parseAbiParameters, zeroAddress } from "viem";
 import type { Abi, AbiEvent, Address, Hex } from "viem";
 import { attempt } from "@shared/result";
 import { mintFee, systemFee } from "@shared/staking/fees";

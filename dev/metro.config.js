@@ -1,0 +1,11 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const release = require("../metro.config");
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = release.transformer.getTransformOptions;
+config.watchFolders.push(
+  ...["../client", "../shared"].map((folder) => path.join(__dirname, folder)),
+);
+
+module.exports = config;

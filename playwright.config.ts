@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+import { browserOptions } from "./dev/browser";
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: "100%",
+  timeout: 180_000,
+  expect: { timeout: 25_000 },
+  reporter: "list",
+  use: {
+    launchOptions: browserOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "UTC",
+    colorScheme: "dark",
+    actionTimeout: 25_000,
+    permissions: ["clipboard-read", "clipboard-write"],
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "e2e", testDir: "test/e2e" },
+    { name: "screenshots", testDir: "test/screenshots" },
+  ],
+});
