@@ -2,7 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { BUTTON_GRADIENT, RADIUS, SIZE, SPACE, wash } from "@/constants/theme";
-import { useUi } from "@/hooks/ui/useUi";
+import { useIsCramped, useUi } from "@/hooks/ui/useUi";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -37,6 +37,7 @@ export function Button({
 }: Props): ReactElement {
   const { colors, scheme } = useUi();
   const tone = TONES[kind];
+  const squeezed = useIsCramped() && kind === "chip";
   const looks = {
     main: [styles.pill, { backgroundColor: colors.brand }],
     outline: [styles.pill, { borderWidth: 1, borderColor: colors.outline }],
@@ -63,7 +64,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={tone} size={kind === "chip" ? 16 : 18} />
+        icon && !squeezed && <Icon name={icon} tone={tone} size={kind === "chip" ? 16 : 18} />
       )}
       <Text
         variant={kind === "chip" ? "small" : "body"}

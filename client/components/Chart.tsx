@@ -8,7 +8,7 @@ import { DAY, fromSeconds } from "@shared/time";
 import { Inline } from "./Layout";
 import { Text } from "./Text";
 
-export const CHART_HEIGHT = 150;
+export const CHART_HEIGHT = 164;
 
 interface Props {
   label: string;
@@ -42,7 +42,7 @@ export function Chart({ label, series, stepped }: Props): ReactElement {
               xKey="time"
               yKey="value"
               width={width}
-              height={CHART_HEIGHT + 16}
+              height={CHART_HEIGHT}
               area
               curve={stepped ? "step" : "monotone"}
               showDots={false}

@@ -78,5 +78,5 @@ export function Checkbox({
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   label: { flex: 1 },
-  pill: { minHeight: 36, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.pill },
+  pill: { minHeight: 36, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.pill },
 });

@@ -19,8 +19,10 @@ interface Props {
 /** A label and its value, as a row of a card. */
 export function Fact({ label, value, tone, children }: Props): ReactElement {
   return (
-    <Inline gap="lg" spread wrap role="group" aria-label={label} style={styles.fact}>
-      <Text tone="muted">{label}</Text>
+    <Inline gap="md" wrap role="group" aria-label={label} style={styles.fact}>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
       <Inline gap="xs" style={styles.value}>
         <Text strong figures tone={tone} style={styles.value}>
           {value}
@@ -68,5 +70,5 @@ export function AddressBlock({ label, address, name, children }: AddressProps): 
 
 const styles = StyleSheet.create({
   fact: { paddingVertical: SPACE.md - 1 },
-  value: { flexShrink: 1, maxWidth: "100%" },
+  value: { flexShrink: 1, maxWidth: "100%", marginLeft: "auto" },
 });

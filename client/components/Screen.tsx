@@ -84,6 +84,15 @@ export function Screen({ footer, children, ...frame }: ScreenProps): ReactElemen
   );
 }
 
+/** In place of a footer, for a button that should come only after all above it has been seen. */
+export function Ending({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm" style={styles.ending}>
+      {children}
+    </Column>
+  );
+}
+
 /** A screen with fields: the focused one and the footer both stay above the keyboard. */
 export function FormScreen({ footer, children, ...frame }: ScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
@@ -149,6 +158,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.gutter,
   },
   content: { flexGrow: 1, gap: SPACE.md, paddingVertical: SPACE.sm },
+  ending: { marginTop: "auto" },
   above: { paddingBottom: SPACE.sm },
   footer: { paddingTop: SPACE.md, paddingBottom: SPACE.lg },
 });

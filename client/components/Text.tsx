@@ -44,11 +44,11 @@ export function Text({
 export function Hero({ children, tone }: { children: string; tone?: Tone }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const room = (Math.min(width, SIZE.form * 0.7) - 2 * SPACE.gutter) / fontScale;
-  const fits = (["hero", "title"] as const).find(
+  const fits = (["hero", "title", "heading"] as const).find(
     (size) => children.length * TYPE[size].fontSize * 0.6 <= room,
   );
   return (
-    <Text variant={fits ?? "heading"} tone={tone} center figures>
+    <Text variant={fits ?? "subheading"} tone={tone} center figures>
       {children}
     </Text>
   );

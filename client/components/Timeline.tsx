@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { useUi } from "@/hooks/ui/useUi";
-import { shorten } from "@/lib/format";
+
 import { IconButton } from "./Button";
 import { Panel } from "./Card";
 import { Icon } from "./Icon";
@@ -55,7 +55,7 @@ export function Timeline({ milestones }: { milestones: Milestone[] }): ReactElem
                   {title}
                 </Text>
                 <Text variant="small" tone="muted">
-                  {hash ? `${detail} · ${shorten(hash)}` : detail}
+                  {hash ? `${detail} · ${hash.slice(0, 6)}…` : detail}
                 </Text>
               </Column>
               {hash !== undefined && (

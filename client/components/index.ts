@@ -9,7 +9,7 @@ export { Column, Inline } from "./Layout";
 export { Mark } from "./Mark";
 export { Footnote, Notice, Tag } from "./Notice";
 export { Row, SwitchRow } from "./Row";
-export { FormScreen, Frame, List, Screen } from "./Screen";
+export { Ending, FormScreen, Frame, List, Screen } from "./Screen";
 export { ChoiceSheet, Option, Sheet } from "./Sheet";
 export { Headline, Placeholder, Progress, Skeleton } from "./States";
 export { Hero, Text } from "./Text";

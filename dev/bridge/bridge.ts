@@ -3,7 +3,7 @@ import { encodePayoutMemo } from "@shared/staking/memo";
 import { PROOF_WINDOW } from "@shared/staking/readings";
 import { DAY, fromSeconds, HOUR, SECOND, toSeconds } from "@shared/time";
 import type { Faults } from "../faults";
-import { FIRST_LEDGER, GENESIS, type StandInLedger } from "../ledger/ledger";
+import { GENESIS, type StandInLedger } from "../ledger/ledger";
 import { Chain, CORE_VAULT, RequestStatus, type RedemptionRequest } from "./chain";
 import { AGENT_DEADLINE_SECONDS, execute, type VaultPayment } from "./execute";
 
@@ -25,7 +25,7 @@ export class StandInBridge {
   readonly chain: Chain;
   /** Payments to the Core Vault that have not run. */
   waiting: (VaultPayment & { time: number; proven?: boolean; delayedUntil?: number })[] = [];
-  private watchedThrough = FIRST_LEDGER;
+  private watchedThrough: number;
   private rewards = { count: 0, seconds: 0 };
 
   constructor(
@@ -40,6 +40,7 @@ export class StandInBridge {
       Destination: CORE_VAULT,
       Amount: "1000000000",
     });
+    this.watchedThrough = ledger.validatedIndex;
   }
 
   /** Does all that is due by now. */

@@ -1,6 +1,6 @@
 import type BigNumber from "bignumber.js";
 import { LedgerEntry } from "xrpl";
-import { Decimal, toDrops, toXrp } from "@shared/amounts";
+import { Decimal, toDrops, toTokenValue, toXrp } from "@shared/amounts";
 import { amountOf, isToken, sameAsset, XRP } from "@shared/assets";
 import type { Amount, Asset, Token } from "@shared/assets";
 import { LineEnd } from "./lines";
@@ -91,11 +91,16 @@ export function runFlow(view: View, flow: Flow): { spent: Amount; delivered: Amo
   }
   const pools = legs.slice(1).map((out, index) => {
     const into = legs[index] ?? first;
+    const heldOut = holding(view, out.from, out.asset);
     return {
       kept: new Decimal(1).minus(into.poolFee ?? 0),
       heldIn: holding(view, out.from, into.asset),
-      heldOut: holding(view, out.from, out.asset),
-      round: (value: BigNumber): BigNumber => new Decimal(amountOf(out.asset, value).value),
+      heldOut,
+      // A pool rounds in its own favour, to the digits that its balance can hold.
+      round: (value: BigNumber): BigNumber =>
+        isToken(out.asset)
+          ? heldOut.minus(toTokenValue(heldOut.minus(value), "up"))
+          : value.decimalPlaces(6),
     };
   });
 
@@ -118,7 +123,7 @@ export function runFlow(view: View, flow: Flow): { spent: Amount; delivered: Amo
     const input = kept.times(carried.at(-1) ?? 0);
     carried.push(round(heldOut.times(input).div(heldIn.plus(input))));
   }
-  if (carried.at(-1)?.gt(wanted)) {
+  if (carried.at(-1)?.gte(wanted)) {
     carried = [wanted];
     for (const { kept, heldIn, heldOut } of [...pools].reverse()) {
       const [output = NOTHING] = carried;

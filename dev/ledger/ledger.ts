@@ -116,9 +116,7 @@ export class StandInLedger {
     this.closed.set(ledger, { time, transactions });
     this.validatedIndex = ledger;
     this.open = this.archive.at(ledger);
-    for (const waiting of this.held.splice(0)) {
-      if ((waiting.tx.LastLedgerSequence ?? Infinity) > ledger) this.enqueue(waiting, this.openFee);
-    }
+    this.held = this.held.filter(({ tx }) => (tx.LastLedgerSequence ?? Infinity) > ledger);
   }
 
   private applyToOpen(tx: Transaction, leastFee: bigint): Applied {
@@ -129,8 +127,11 @@ export class StandInLedger {
 
   private enqueue(submitted: Submitted, leastFee: bigint): string {
     const { code, effect } = this.applyToOpen(submitted.tx, leastFee);
-    if (effect) this.queued.push(submitted);
     if (code === "terPRE_SEQ") this.held.push(submitted);
+    if (effect) {
+      this.queued.push(submitted);
+      for (const waiting of this.held.splice(0)) this.enqueue(waiting, this.openFee);
+    }
     return code;
   }
 }

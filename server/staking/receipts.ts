@@ -23,15 +23,21 @@ interface BalanceHistory {
 
 /** Each transfer from a stranger is a change that leads nowhere. */
 const MAX_CHANGES = 12;
-/** Most steps run within this many seconds or blocks, which two rounds of search cover. */
-const USUAL_WAIT = 256;
+/**
+ * In seconds or blocks after a payment. The first is past the rounding of a ledger's close time,
+ * which can hide the step before; most steps have run by the second.
+ */
+const EARLY_MARKS = [16, 256];
 const LATER_MARKS = 8;
 
-function blocksOfSecond({ flare, head }: AccountView, seconds: number): Promise<[number, number]> {
-  const timeOf = async (block: number): Promise<BlockTime> => {
-    const { timestamp } = await flare.client.getBlock({ blockNumber: BigInt(block) });
-    return { block, seconds: Number(timestamp) };
-  };
+async function blockTime({ flare }: AccountView, block: number): Promise<BlockTime> {
+  const { timestamp } = await flare.client.getBlock({ blockNumber: BigInt(block) });
+  return { block, seconds: Number(timestamp) };
+}
+
+function blocksOfSecond(view: AccountView, seconds: number): Promise<[number, number]> {
+  const { head } = view;
+  const timeOf = (block: number): Promise<BlockTime> => blockTime(view, block);
   const newest = { block: Number(head.at.blockNumber), seconds: head.seconds };
   const stepBack = async (blocks: number): Promise<BlockTime> => {
     const found = await timeOf(Math.max(0, newest.block - blocks));
@@ -77,7 +83,8 @@ async function findExecution(
   return undefined;
 }
 
-function marksUpTo(end: number, candidates: number[]): number[] {
+function marksBetween(start: number, end: number, signings: number[]): number[] {
+  const candidates = [...EARLY_MARKS.map((offset) => start + offset), ...signings];
   return [...candidates.filter((mark) => mark < end).sort((a, b) => a - b), end];
 }
 
@@ -91,7 +98,7 @@ export function findByShares(
   const signings = later.slice(0, LATER_MARKS).map(({ time }) => toSeconds(time));
   return findExecution(view, payment.hash, {
     start,
-    marks: marksUpTo(view.head.seconds, [start + USUAL_WAIT, ...signings]),
+    marks: marksBetween(start, view.head.seconds, signings),
     balanceAt: (seconds) => view.flare.vault.balanceOfAt([view.account, seconds], view.head.at),
     blocksAt: (seconds) => blocksOfSecond(view, seconds),
   });
@@ -104,14 +111,19 @@ export async function findByFxrp(
   later: readonly BridgePayment[],
 ): Promise<Execution | undefined> {
   const [start = 0, ...signings] = await Promise.all(
-    [payment, ...later.slice(0, 1)].map(async ({ time }, index) => {
-      const [from, to] = await blocksOfSecond(view, toSeconds(time));
-      return index === 0 ? from - 1 : to;
+    [payment, ...later.slice(0, 1)].map(async ({ time }) => {
+      const seconds = toSeconds(time);
+      const [from, to] = await blocksOfSecond(view, seconds);
+      return firstReached(
+        from - 1,
+        to,
+        async (block) => (await blockTime(view, block)).seconds >= seconds,
+      );
     }),
   );
   return findExecution(view, payment.hash, {
     start,
-    marks: marksUpTo(Number(view.head.at.blockNumber), [start + USUAL_WAIT, ...signings]),
+    marks: marksBetween(start, Number(view.head.at.blockNumber), signings),
     balanceAt: (block) => view.flare.fxrp.balanceOfAt([view.account, BigInt(block)], view.head.at),
     blocksAt: async (block) => [block, block],
   });

@@ -39,6 +39,8 @@ const THROUGH_XRP: Paths = [[{ currency: "XRP" }]];
 const PROBE_FRACTION = "0.001";
 /** Balances keep 16 digits, so a spend read from them can be off in the last ones. */
 const ROUNDING = "1e-14";
+/** A route through XRP trades whole drops, and may leave a fraction of one unspent. */
+const NEARLY_ALL = "0.999999";
 
 export function ceilingFor(asset: Asset): string {
   return isToken(asset) ? "1e80" : toXrp(MAX_DROPS);
@@ -149,7 +151,9 @@ export async function quoteMove(
   if (source?.frozen) return refuse({ kind: "frozen" });
   if (!trials) return refuse({ kind: "node-cannot-quote" });
 
-  const whole = new Decimal(spend.value).minus(new Decimal(source?.balance ?? 0).times(ROUNDING));
+  const whole = new Decimal(spend.value)
+    .times(NEARLY_ALL)
+    .minus(new Decimal(source?.balance ?? 0).times(ROUNDING));
   const delivering = trials
     .filter(({ received }) => received.gt(0))
     .sort((a, b) => b.received.comparedTo(a.received) ?? 0);

@@ -4,7 +4,7 @@ import type { StakeOverview } from "@shared/api/staking";
 import { countField, decimalField } from "@shared/fields";
 import { bridgeMemo } from "@shared/staking/payments";
 import type { BridgePins } from "@shared/staking/pins";
-import { transactionOf, type OutboxEntry } from "../payments/outboxEntry";
+import { isInFlight, transactionOf, type OutboxEntry } from "../payments/outboxEntry";
 import { StoredRecord } from "../store/record";
 
 // A released format. `nonce` is the approval's.
@@ -27,15 +27,20 @@ export function draftStage(
   pins: BridgePins,
 ): DraftStage | undefined {
   const nonce = BigInt(draft.nonce);
+  // The outbox speaks only for steps that the server has not seen yet.
   const sent = outbox
-    .filter(({ status }) => status !== "failed")
+    .filter(
+      (entry) =>
+        isInFlight(entry) ||
+        (entry.status === "validated" &&
+          (entry.effect?.ledgerIndex ?? 0) > (overview?.ledgerIndex ?? 0)),
+    )
     .flatMap((entry) => bridgeMemo(transactionOf(entry), pins)?.instruction ?? []);
   if (sent.some((one) => one.step === "deposit" && one.nonce > nonce)) return undefined;
   if (overview?.approval?.nonce === nonce) return "ready";
   if (overview?.pendingStep?.step === "approve")
     return overview.pendingStep.remedy ? "stalled" : "approving";
-  const unseen = (overview?.nonce ?? nonce) <= nonce;
-  return unseen && sent.some((one) => one.step === "approve" && one.nonce === nonce)
+  return sent.some((one) => one.step === "approve" && one.nonce === nonce)
     ? "approving"
     : undefined;
 }

@@ -3,6 +3,7 @@ import { HDKey } from "@scure/bip32";
 import { entropyToMnemonic, mnemonicToSeed } from "@scure/bip39";
 import { wordlist } from "@scure/bip39/wordlists/english.js";
 import {
+  decodeSeed,
   deriveAddress,
   deriveKeypair,
   ECDSA,
@@ -61,7 +62,7 @@ async function phraseKeys(
 export async function deriveAccount(
   secret: Secret,
   {
-    algorithm = "secp256k1",
+    algorithm,
     derivationPath = DEFAULT_PATH,
   }: { algorithm?: Algorithm; derivationPath?: string } = {},
 ): Promise<Account> {
@@ -73,8 +74,9 @@ export async function deriveAccount(
   });
 
   if ("seed" in secret) {
-    const keys = deriveKeypair(secret.seed, { algorithm: ECDSA[algorithm] });
-    return { kind: "seed", algorithm, ...withKeys(keys) };
+    const used = algorithm ?? decodeSeed(secret.seed).type ?? "secp256k1";
+    const keys = deriveKeypair(secret.seed, { algorithm: ECDSA[used] });
+    return { kind: "seed", algorithm: used, ...withKeys(keys) };
   }
   const keys = await phraseKeys(secret.mnemonic, secret.passphrase, derivationPath);
   return { kind: "mnemonic", algorithm: "secp256k1", derivationPath, ...withKeys(keys) };

@@ -80,7 +80,7 @@ export function TokenList({ held, prices, above, below }: Props): ReactElement {
           <CardSlice first={index === 0} last={index === items.length - 1}>
             <AssetRow
               asset={token}
-              value={mask(format.brief(balance))}
+              value={mask(format.brief(balance, 4))}
               subvalue={worth ? mask(format.money(worth, prices.currency)) : UNKNOWN}
               onPress={() => navigation.navigate("Token", { asset: token })}
             />

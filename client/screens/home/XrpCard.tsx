@@ -70,7 +70,7 @@ export function XrpCard(): ReactElement | null {
               UNKNOWN
             )
           }
-          value={mask(format.exact(balance.value))}
+          value={mask(format.brief(balance.value))}
           subvalue={worth ? mask(format.money(worth, currency)) : UNKNOWN}
           onPress={() => navigation.navigate("Token", { asset: XRP })}
         />
@@ -104,5 +104,5 @@ export function XrpCard(): ReactElement | null {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   figures: { paddingVertical: SPACE.md },
-  reserve: { alignItems: "flex-end" },
+  reserve: { alignItems: "flex-end", marginLeft: "auto" },
 });

@@ -6,12 +6,12 @@ import {
   ChoiceSheet,
   Column,
   FormScreen,
-  IconButton,
   Inline,
   Notice,
   Skeleton,
   Text,
 } from "@/components";
+import { SPACE } from "@/constants/theme";
 import { useUi } from "@/hooks/ui/useUi";
 import { useApp, useSettings } from "@/hooks/useApp";
 import { useAsk } from "@/hooks/useErrand";
@@ -89,8 +89,8 @@ export function MoveScreen({ navigation, route }: ScreenProps<"Move">): ReactEle
             hint={most && `Up to ${format.amount({ asset: from, value: most })}`}
             error={error}
           />
-          <Column center>
-            <IconButton icon="repeat" label="Flip the two assets" onPress={flip} />
+          <Column center style={{ paddingVertical: SPACE.sm }}>
+            <Button kind="chip" icon="repeat" label="Flip" onPress={flip} />
           </Column>
         </Column>
         <AssetRow asset={to} onPress={() => void pick("to")} />

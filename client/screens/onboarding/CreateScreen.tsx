@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { Button, Headline, Notice, Screen, WordGrid } from "@/components";
+import { Button, Ending, Headline, Notice, Screen, WordGrid } from "@/components";
 import { useAddWallet } from "@/hooks/useAddWallet";
 import { useApp, useWallets } from "@/hooks/useApp";
 import { deriveAccount, newPhrase, placesToConfirm, type Account } from "@/lib/vault/keys";
@@ -42,15 +42,7 @@ export function CreateScreen(): ReactElement {
     );
   }
   return (
-    <Screen
-      title="Step 1 of 3"
-      footer={
-        <Button
-          label="I have written them down"
-          onPress={() => setStep({ name: "confirm", places: placesToConfirm(randomBytes) })}
-        />
-      }
-    >
+    <Screen title="Step 1 of 3">
       <Headline title="Write down these 24 words">
         In order, on paper. They are the only way back in if you lose this device.
       </Headline>
@@ -60,6 +52,12 @@ export function CreateScreen(): ReactElement {
           tone="caution"
           text="Anyone who sees them can take your XRP. No one can recover them for you."
         />
+        <Ending>
+          <Button
+            label="I have written them down"
+            onPress={() => setStep({ name: "confirm", places: placesToConfirm(randomBytes) })}
+          />
+        </Ending>
       </SecretArea>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Button, Card, Checkbox, Row, Screen } from "@/components";
+import { Button, Card, Checkbox, Ending, Row, Screen } from "@/components";
 import { DISCLAIMERS } from "@/constants/legal";
 import { useApp, useSettings } from "@/hooks/useApp";
 import type { ScreenProps } from "@/navigation/types";
@@ -25,20 +25,12 @@ export function DisclaimerScreen({ navigation, route }: ScreenProps<"Disclaimer"
   };
 
   return (
-    <Screen
-      title="Before you start"
-      footer={
-        <>
-          <Checkbox
-            label="I have read and accept these"
-            checked={accepted}
-            onChange={setAccepted}
-          />
-          <Button label="Continue" disabled={!accepted} onPress={proceed} />
-        </>
-      }
-    >
+    <Screen title="Before you start">
       <Disclaimers />
+      <Ending>
+        <Checkbox label="I have read and accept these" checked={accepted} onChange={setAccepted} />
+        <Button label="Continue" disabled={!accepted} onPress={proceed} />
+      </Ending>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import {
   Card,
   Checkbox,
   Column,
-  Footnote,
+  Ending,
   Headline,
   Icon,
   Panel,
@@ -43,29 +43,7 @@ const RULES = [
 export function Precautions({ onReveal }: { onReveal: () => void }): ReactElement {
   const [understood, setUnderstood] = useState(false);
   return (
-    <Screen
-      title="Create a wallet"
-      footer={
-        <>
-          <Checkbox
-            label="If I lose the words, I lose my XRP"
-            checked={understood}
-            onChange={setUnderstood}
-          />
-          <Touchable aria-label="Reveal the 24 words" disabled={!understood} onPress={onReveal}>
-            <Panel>
-              <Column gap="xs" center>
-                <Icon name="eye" tone="accent" size={28} />
-                <Text strong>Reveal the 24 words</Text>
-                <Footnote>
-                  {understood ? "Tap when you are ready." : "Tick the box first."}
-                </Footnote>
-              </Column>
-            </Panel>
-          </Touchable>
-        </>
-      }
-    >
+    <Screen title="Create a wallet">
       <Headline title="Your recovery phrase">
         The 24 words that you are about to see are your wallet.
       </Headline>
@@ -74,6 +52,23 @@ export function Precautions({ onReveal }: { onReveal: () => void }): ReactElemen
           <Row key={rule.title} {...rule} />
         ))}
       </Card>
+      <Ending>
+        <Checkbox
+          label="If I lose the words, I lose my XRP"
+          checked={understood}
+          onChange={setUnderstood}
+        />
+        <Touchable aria-label="Reveal the 24 words" disabled={!understood} onPress={onReveal}>
+          <Panel>
+            <Column gap="xs" center>
+              <Icon name="eye" tone="accent" size={28} />
+              <Text strong>
+                {understood ? "Tap to reveal the 24 words" : "Tick the box to reveal the words"}
+              </Text>
+            </Column>
+          </Panel>
+        </Touchable>
+      </Ending>
     </Screen>
   );
 }

@@ -41,7 +41,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
       }
     >
       <Column style={styles.body}>
-        <Column gap="xs" center style={styles.brand}>
+        <Column gap="sm" center style={styles.brand}>
           <Mark size={96} />
           <Text variant="title" role="heading">
             Tidemoor

@@ -6,6 +6,7 @@ import { useValueHistory } from "@/hooks/useStaking";
 import { EXIT_STEPS, proceeds } from "@shared/staking/fees";
 import { toXrp } from "@shared/amounts";
 import type { Position, StakeOverview } from "@shared/api/staking";
+import { YieldFact } from "./Risks";
 
 /** Cancel, then send back. */
 const RECOVERY_STEPS = 2;
@@ -53,12 +54,7 @@ export function PositionFacts({
         <Fact label="You staked" value={format.xrp(position.amountXrp)} />
       )}
       {receivedXrp > 0n && <Fact label="Received" value={format.xrp(receivedXrp)} />}
-      {active && (
-        <Fact
-          label="Variable yield, past 30 days"
-          value={apy ? format.percent(apy) : "not known"}
-        />
-      )}
+      {active && <YieldFact apy={apy} />}
       {active && (
         <Fact
           label="If you unstake today, about"

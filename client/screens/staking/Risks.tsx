@@ -1,10 +1,18 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Card, Footnote, Row, Skeleton, Text } from "@/components";
+import { Card, Fact, Footnote, Row, Skeleton, Text } from "@/components";
 import { RADIUS, SPACE, wash } from "@/constants/theme";
 import { useUi } from "@/hooks/ui/useUi";
 import type { StakingView } from "@/hooks/useStaking";
+
+const YIELD = "Variable yield, past 30 days";
+const NO_YIELD = "not known";
+
+export function YieldFact({ apy }: { apy: string | null }): ReactElement {
+  const { format } = useUi();
+  return <Fact label={YIELD} value={apy ? `${format.percent(apy)} a year` : NO_YIELD} />;
+}
 
 export function Risks({
   staking: { overview, unavailable },
@@ -23,10 +31,10 @@ export function Risks({
         end={[1, 1]}
         style={[styles.yield, { borderColor: colors.divider }]}
       >
-        <Text tone="muted">Variable yield, past 30 days</Text>
+        <Text tone="muted">{YIELD}</Text>
         {overview || unavailable ? (
           <Text variant="hero" figures>
-            {overview?.apy ? format.percent(overview.apy) : "not known"}
+            {overview?.apy ? format.percent(overview.apy) : NO_YIELD}
             {Boolean(overview?.apy) && (
               <Text tone="muted" strong style={styles.unit}>
                 {" a year"}

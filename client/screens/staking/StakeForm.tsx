@@ -16,6 +16,7 @@ import { XRP } from "@shared/assets";
 import { stakeCosts, type StakeCosts } from "@shared/staking/fees";
 import { AmountField } from "../common/AmountField";
 import { ReviewButton } from "../common/ReviewButton";
+import { YieldFact } from "./Risks";
 import { StakedCard } from "./StakedCard";
 import { RisksButton } from "./StakeRisksScreen";
 import { stakingHold, StatusNotice } from "./StatusNotice";
@@ -34,10 +35,7 @@ function Terms({
   return (
     <>
       <Card>
-        <Fact
-          label="Variable yield, past 30 days"
-          value={overview.apy ? format.percent(overview.apy) : "not known"}
-        />
+        <YieldFact apy={overview.apy} />
         <Fact label="Reaches the vault" value={costs ? format.xrp(costs.deposited) : UNKNOWN} />
         <Fact label="Cost to stake" value={costs ? format.xrp(costs.costIn) : UNKNOWN} />
         <Fact label="Cost to leave, about" value={costs ? format.xrp(costs.costOut) : UNKNOWN} />
