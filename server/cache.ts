@@ -11,16 +11,23 @@ export interface Expiry<Value> {
 
 export function createCache<Value>(max: number, expiry?: Expiry<Value>): Cache<Value> {
   const { ttl = 0, now = Date.now } = expiry ?? {};
-  const kept = new LRUCache<string, { value: Value }, () => Promise<Value>>({
-    max,
-    perf: { now },
-    ttlResolution: 0,
-    ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context, options }) => {
-      const value = await context();
-      options.ttl = typeof ttl === "number" ? ttl : ttl(value);
-      return { value };
-    },
-  });
-  return async (key, load) => (await kept.forceFetch(key, { context: load })).value;
+  const kept = new LRUCache<string, Promise<Value>>({ max, perf: { now }, ttlResolution: 0 });
+
+  // lru-cache's own `fetch` does the same, at several times the memory for each load in flight.
+  return (key, load) => {
+    const known = kept.get(key);
+    if (known) return known;
+    const loading = load().then(
+      (value) => {
+        kept.set(key, Promise.resolve(value), { ttl: typeof ttl === "number" ? ttl : ttl(value) });
+        return value;
+      },
+      (error: unknown) => {
+        kept.delete(key);
+        throw error;
+      },
+    );
+    kept.set(key, loading, { ttl: 0 });
+    return loading;
+  };
 }

@@ -30,6 +30,6 @@ const server = app.listen(settings.PORT, settings.HOST, (error) => {
 for (const signal of ["SIGINT", "SIGTERM"]) {
   process.once(signal, () => {
     server.close(() => process.exit(0));
-    setTimeout(() => server.closeAllConnections(), REQUEST_TIMEOUT).unref();
+    setTimeout(() => server.closeAllConnections(), REQUEST_TIMEOUT);
   });
 }

@@ -4,7 +4,7 @@ import { isOverloaded, type RpcReply, type Transport } from "@shared/ledger/rpc"
 import { SECOND } from "@shared/time";
 
 const AT_ONCE = 8;
-const MOST_WAITING = 2_000;
+const MOST_WAITING = 600;
 const BACK_OFF = 5 * SECOND;
 const BUSY: RpcReply = { status: 503, data: "" };
 

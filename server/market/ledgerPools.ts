@@ -7,14 +7,15 @@ import { createCache, type Cache } from "../cache";
 import { validatedIndex } from "../validatedIndex";
 import type { PoolSource } from "./market";
 
-const USUAL_LEDGER_TIME = 4 * SECOND;
+/** Every node keeps at least this many ledgers. */
+const PACE_SAMPLE = 250;
 const CLOSE_ENOUGH = MINUTE;
 const MAX_GUESSES = 6;
 
 /** Pool reserves, now and in the past, from a ledger node. */
 export class LedgerPools implements PoolSource {
   private readonly latest: Cache<number>;
-  private readonly anchor: Cache<{ index: number; time: number }>;
+  private readonly anchor: Cache<{ index: number; time: number; pace: number }>;
   private readonly indexAt = createCache<number | undefined>(500);
 
   constructor(
@@ -37,11 +38,14 @@ export class LedgerPools implements PoolSource {
     return index ? this.archive.pool(token, index).catch(noneOn("lgrNotFound")) : undefined;
   }
 
-  /** Guesses from the usual pace of ledgers, then corrects by the pace actually found. */
+  /** Guesses from the recent pace of ledgers, then corrects by the pace actually found. */
   private async findLedger(time: number): Promise<number | undefined> {
-    const newest = await this.anchor("header", () => this.archive.header("validated"));
-    let known = newest;
-    let pace = USUAL_LEDGER_TIME;
+    const newest = await this.anchor("header", async () => {
+      const last = await this.archive.header("validated");
+      const earlier = await this.archive.header(last.index - PACE_SAMPLE);
+      return { ...last, pace: (last.time - earlier.time) / PACE_SAMPLE };
+    });
+    let { pace, ...known } = newest;
     for (let guesses = 0; Math.abs(known.time - time) > CLOSE_ENOUGH; guesses++) {
       const index = Math.min(newest.index, known.index - Math.round((known.time - time) / pace));
       if (index === known.index) break;

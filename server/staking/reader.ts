@@ -33,6 +33,7 @@ export class StakeReader {
   private readonly withdrawals = new Withdrawals();
   private readonly histories: Histories;
   private readonly payouts: Payouts;
+  private newest: Head | undefined;
 
   constructor(
     private readonly ledger: LedgerClient,
@@ -127,7 +128,11 @@ export class StakeReader {
       if (this.now() - fromSeconds(timestamp) > MAX_BLOCK_AGE) {
         throw new ApiError("unavailable", "Our Flare node is behind the network.");
       }
-      return { at: { blockNumber: number }, seconds: Number(timestamp) };
+      // A lagging member of a cluster would show balances from before steps that we know have run.
+      if (!this.newest || number > this.newest.at.blockNumber) {
+        this.newest = { at: { blockNumber: number }, seconds: Number(timestamp) };
+      }
+      return this.newest;
     });
   }
 

@@ -314,6 +314,22 @@ describe("with a node that is down or lacks history", () => {
     });
   });
 
+  test("a Flare node that falls a few blocks back does not empty a position", async () => {
+    const before = `0x${world.bridge.chain.head.toString(16)}`;
+    const id = await rig.stake(100);
+    let latest = "latest";
+    const flare = (call) =>
+      answerFlare(
+        world.bridge,
+        call.params?.[0] === "latest" ? { ...call, params: [latest] } : call,
+      );
+    rig.server = stakingServer(world, { flare });
+    await rig.overview();
+    latest = before;
+    world.settle();
+    expect(await rig.standing(id)).toBe("active earning request");
+  });
+
   test("shares with no known deposit are still brought home", async () => {
     await rig.stake(100);
     rig.server = stakingServer(world, { ledger: forgetful(world.ledger.validatedIndex) });
