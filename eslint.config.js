@@ -7,6 +7,11 @@ const WEAK_RANDOM = {
   message: "It falls back to Math.random in development. Use getRandomValues.",
 };
 
+const NOT_IN_HERMES = [
+  "MemberExpression[object.name='Intl']:not([property.name=/^(NumberFormat|DateTimeFormat)$/])",
+  "MemberExpression[property.name=/^(formatToParts|formatRange|toSorted|groupBy|subtle)$/]",
+].map((selector) => ({ selector, message: "Hermes lacks this on at least one platform." }));
+
 /** Code in `target` may import only the named parts of `from`. See docs/architecture.md. */
 const only = (target, from, except = []) => ({ target, from, except });
 const inClient = (folder, ...parts) =>
@@ -28,7 +33,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["**/dist/", "**/.expo/", "screenshots/", "test-results/"] },
+  { ignores: ["**/dist/", "**/.expo/", "build/", "screenshots/", "test-results/"] },
   expo,
   {
     settings: { "import/resolver": { typescript: true } },
@@ -55,8 +60,12 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/explicit-module-boundary-types": "error" },
   },
   {
-    files: ["client/**"],
-    rules: { "no-console": "error", "no-restricted-globals": ["error", "__DEV__"] },
+    files: ["client/**", "shared/**"],
+    rules: {
+      "no-console": "error",
+      "no-restricted-globals": ["error", "__DEV__", "Buffer"],
+      "no-restricted-syntax": ["error", ...NOT_IN_HERMES],
+    },
   },
   {
     files: ["client/lib/**", "shared/**"],

@@ -4,7 +4,7 @@ const config = getDefaultConfig(__dirname);
 
 // A module is evaluated when it is first used, which keeps the ledger libraries out of start-up.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = config;

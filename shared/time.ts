@@ -6,6 +6,10 @@ export const DAY = 24 * HOUR;
 
 export const REQUEST_TIMEOUT = 10 * SECOND;
 
+export function pause(time: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, time));
+}
+
 export function toSeconds(time: number): number {
   return Math.floor(time / SECOND);
 }

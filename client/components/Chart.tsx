@@ -34,7 +34,7 @@ export function Chart({ label, series, stepped }: Props): ReactElement {
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View role="img" aria-label={label} style={{ height: CHART_HEIGHT }}>
+      <View accessible role="img" aria-label={label} style={{ height: CHART_HEIGHT }}>
         {width > 0 && (
           <View aria-hidden>
             <LineChart

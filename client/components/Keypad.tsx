@@ -86,6 +86,7 @@ export function Keypad({
         </Text>
         <Inline
           gap="lg"
+          accessible
           role="img"
           aria-label={busy ? "Checking" : `${filled} of ${length} digits entered`}
           style={styles.dots}

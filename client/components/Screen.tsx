@@ -67,6 +67,7 @@ export function Screen({ footer, children, ...frame }: ScreenProps): ReactElemen
     <Frame {...frame}>
       <ScrollView
         tabIndex={0}
+        keyboardShouldPersistTaps="always"
         contentContainerStyle={[
           styles.column,
           styles.content,

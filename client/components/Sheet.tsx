@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { Directions, Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
@@ -21,6 +22,7 @@ interface Props {
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { colors } = useUi();
   const { bottom } = useSafeAreaInsets();
+  const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
   return (
     <Portal>
       <Modal
@@ -31,12 +33,14 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
         contentContainerStyle={[styles.sheet, { backgroundColor: colors.card }]}
       >
         <Column gap="none" role="dialog" aria-modal aria-label={title} style={styles.shrink}>
-          <Inline spread style={styles.header}>
-            <Text variant="subheading" role="heading" style={styles.shrink}>
-              {title}
-            </Text>
-            <IconButton icon="x" label="Close" onPress={onClose} />
-          </Inline>
+          <GestureDetector gesture={swipeDown}>
+            <Inline spread collapsable={false} style={styles.header}>
+              <Text variant="subheading" role="heading" style={styles.shrink}>
+                {title}
+              </Text>
+              <IconButton icon="x" label="Close" onPress={onClose} />
+            </Inline>
+          </GestureDetector>
           <ScrollView
             tabIndex={0}
             contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.gutter }]}

@@ -20,6 +20,7 @@ export function Skeleton({
   const backgroundColor = useUi().colors.raised;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Loading"
       style={{ height, width, backgroundColor, borderRadius: RADIUS.card }}
@@ -30,6 +31,7 @@ export function Skeleton({
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -38,7 +38,7 @@ export function Timeline({ milestones }: { milestones: Milestone[] }): ReactElem
           return (
             <Inline key={index} gap="md" role="listitem" style={styles.milestone}>
               <Column gap="none" style={styles.track}>
-                <Column center role="img" aria-label={name} style={[styles.dot, look]}>
+                <Column center accessible role="img" aria-label={name} style={[styles.dot, look]}>
                   {icon && <Icon name={icon} size={14} tone="card" />}
                 </Column>
                 {!last && (

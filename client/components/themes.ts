@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin does not know the MD3 themes by name: importing one bundles all of Paper.
+import { configureFonts, DefaultTheme as base, type MD3Theme } from "react-native-paper";
 import { FONTS, PALETTES, type Scheme } from "@/constants/theme";
 
 export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   const { page, card, raised, text, muted, accent, ...colors } = PALETTES[scheme];
   return {
     ...base,
+    dark: scheme === "dark",
     fonts: FONTS.text ? configureFonts({ config: { fontFamily: FONTS.text } }) : base.fonts,
     colors: {
       ...base.colors,

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore, type StoreApi } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { pause } from "@shared/time";
 import type { Faults } from "../faults";
 
 /** The dev panel's switches for the stand-in device, with their labels. */
@@ -54,6 +55,6 @@ const LAST_WRITES = 1_100;
 /** Stops the app, changes its storage, and starts it afresh. */
 export async function relaunch(change: () => Promise<unknown>): Promise<void> {
   controls.setState({ running: false });
-  await new Promise((resolve) => setTimeout(resolve, LAST_WRITES));
+  await pause(LAST_WRITES);
   await change().finally(() => controls.setState({ running: true }));
 }

@@ -37,7 +37,8 @@ const FILTER_KINDS = {
   Moves: "move",
   Staking: "stake",
 } as const;
-const TINY = "0.01";
+// A hundredth of a token such as BTC is no small sum.
+const TINY = { xrp: "0.01", token: "0.0001" };
 
 /** Memos that are text. Marks that could disguise or reorder the words are dropped. */
 function memosOf(tx: TransactionFields): string[] {
@@ -116,6 +117,7 @@ export function matchesFilter(
 /** Dust is sent to plant a look-alike address or an advertisement in the history. */
 export function isDust(row: ActivityRow, isKnown: (address: string) => boolean): boolean {
   if (row.kind !== "received" || isKnown(row.counterparty ?? "")) return false;
-  // A hundredth of a token can be a fortune, so a token's change is dust only if it is nothing.
-  return row.changes.every(({ asset, value }) => !asset.issuer && new Decimal(value).lt(TINY));
+  return row.changes.every(({ asset, value }) =>
+    new Decimal(value).lt(asset.issuer ? TINY.token : TINY.xrp),
+  );
 }

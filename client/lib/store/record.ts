@@ -37,7 +37,7 @@ export class StoredRecord<Data> {
 
   /** False if what is stored cannot be understood. It is then left as it is. */
   async load(): Promise<boolean> {
-    const text = await this.store.getItem(this.key);
+    const text = await this.queue.runExclusive(() => this.store.getItem(this.key));
     const stored =
       text === null
         ? { data: this.initial }

@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { HDKey } from "@scure/bip32";
-import { entropyToMnemonic, mnemonicToSeed } from "@scure/bip39";
+import { entropyToMnemonic, mnemonicToSeedSync } from "@scure/bip39";
 import { wordlist } from "@scure/bip39/wordlists/english.js";
 import {
   decodeSeed,
@@ -11,6 +11,7 @@ import {
   type SubmittableTransaction,
 } from "xrpl";
 import type { Ports } from "@/ports";
+import { pause } from "@shared/time";
 import { DEFAULT_PATH, type Algorithm, type Secret, type WalletRecord } from "./wallet";
 
 export interface KeyPair {
@@ -44,13 +45,9 @@ export function placesToConfirm(randomBytes: Ports["randomBytes"]): number[] {
 }
 
 // xrpl's own fromMnemonic ignores a passphrase, and so gives another account without an error.
-async function phraseKeys(
-  mnemonic: string,
-  passphrase: string | undefined,
-  path: string,
-): Promise<KeyPair> {
+function phraseKeys(mnemonic: string, passphrase: string | undefined, path: string): KeyPair {
   const { publicKey, privateKey } = HDKey.fromMasterSeed(
-    await mnemonicToSeed(mnemonic, passphrase),
+    mnemonicToSeedSync(mnemonic, passphrase),
   ).derive(path);
   if (!publicKey || !privateKey) throw new Error("The path gives no key");
   return {
@@ -67,7 +64,7 @@ export async function deriveAccount(
   }: { algorithm?: Algorithm; derivationPath?: string } = {},
 ): Promise<Account> {
   // Deriving holds the thread, so the screen gets a turn to draw first.
-  await new Promise((resolve) => setTimeout(resolve));
+  await pause(0);
   const withKeys = (keys: KeyPair) => ({
     address: deriveAddress(keys.publicKey),
     sealable: { secret, ...keys },
@@ -78,7 +75,7 @@ export async function deriveAccount(
     const keys = deriveKeypair(secret.seed, { algorithm: ECDSA[used] });
     return { kind: "seed", algorithm: used, ...withKeys(keys) };
   }
-  const keys = await phraseKeys(secret.mnemonic, secret.passphrase, derivationPath);
+  const keys = phraseKeys(secret.mnemonic, secret.passphrase, derivationPath);
   return { kind: "mnemonic", algorithm: "secp256k1", derivationPath, ...withKeys(keys) };
 }
 

@@ -83,15 +83,11 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactElem
     setSummary(restored.value);
   }, "The restore was interrupted. Nothing is lost: restore the file again to finish.");
 
-  if (summary)
-    return (
-      <Restored
-        summary={summary}
-        onDone={() =>
-          session.phase.getState() === "open" ? navigation.popTo("Tabs") : session.followWallets()
-        }
-      />
-    );
+  const finish = (): void => {
+    navigation.popToTop();
+    session.followWallets();
+  };
+  if (summary) return <Restored summary={summary} onDone={finish} />;
 
   const message = problem && describeBackup(problem);
   const aboutPassword = problem?.kind === "cannot-decrypt";

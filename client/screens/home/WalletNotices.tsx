@@ -16,7 +16,7 @@ export function WalletNotices(): ReactElement | null {
       <Notice
         tone="danger"
         title="Keys missing."
-        text="This device can no longer read this wallet's key. Its recovery phrase, seed or a backup brings it back."
+        text="This device cannot read this wallet's key. If restarting does not help, its recovery phrase, seed or a backup brings it back."
       >
         <Inline gap="lg" wrap>
           <Button

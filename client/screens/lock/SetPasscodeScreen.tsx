@@ -15,7 +15,11 @@ export function SetPasscodeScreen(): ReactElement {
   const [held, hold] = useHeldVault(() => answer(true));
 
   const { run, busy } = useTask(async (passcode: string) => {
-    const created = await vault.create(passcode);
+    const created = await vault.create(passcode).catch(async (error: unknown) => {
+      // The write may have landed all the same.
+      await session.start();
+      throw error;
+    });
     session.unlock();
     if ((await input.work(created)) && biometrics.name) return hold(created);
     created.close();

@@ -56,7 +56,7 @@ export function Unlock({ reason, busy, onOpen }: Props): ReactElement {
   // Prompts once, and not before the app is in front.
   const prompt = useEffectEvent(() => biometricsEnabled && byBiometrics.run());
   useEffect(() => {
-    if (AppState.currentState !== "background") return void prompt();
+    if (!["background", "inactive"].includes(AppState.currentState)) return void prompt();
     const subscription = AppState.addEventListener("change", (state) => {
       if (state !== "active") return;
       subscription.remove();

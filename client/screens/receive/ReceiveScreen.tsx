@@ -54,6 +54,7 @@ export function ReceiveScreen(): ReactElement {
       <Column center>
         {request ? (
           <View
+            accessible
             role="img"
             aria-label="QR code of this address"
             style={[styles.code, { backgroundColor: colors.onBrand }]}

@@ -49,7 +49,7 @@ export function SendScreen(): ReactElement {
   const { amount, error } = payableAmount(form.amount, asset, most, format);
 
   const fill = (picked: PaymentRequest | undefined): void =>
-    picked && setForm(withRequest({ ...form, tag: "" }, picked, format));
+    picked && setForm(withRequest({ ...form, tag: form.tagFor ? "" : form.tag }, picked, format));
   const pickAsset = async (): Promise<void> => {
     const picked = await ask("PickAsset", "held");
     if (picked && !sameAsset(picked, asset)) setForm({ ...form, asset: picked, amount: "" });

@@ -29,11 +29,12 @@ export function StakedCard(): ReactElement | null {
   const summary = (): string => {
     const [only] = open;
     if (unavailable) return "Status unavailable";
-    if (!overview || unreported.length > 0) return "Checking…";
+    if (!overview) return "Checking…";
     if (open.length > 1) return count(open.length, "position");
     if (only) return `${STATUS_TEXT[only.status]} · ${stageSummary(only).toLowerCase()}`;
-    return strays.length > 0
-      ? "Found on Flare"
+    if (strays.length > 0) return "Found on Flare";
+    return unreported.length > 0
+      ? "Status not known yet"
       : stalledAlone
         ? "A step has stalled"
         : "Past stakes";
