@@ -27,7 +27,7 @@ interface Controls {
   commands: number;
 }
 
-export const CONTROLS_KEY = "device.controls";
+const CONTROLS_KEY = "device.controls";
 
 export const controls: StoreApi<Controls> & { persist: { rehydrate(): unknown } } =
   createStore<Controls>()(

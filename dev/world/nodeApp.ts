@@ -11,7 +11,7 @@ import type { World } from "./world";
 
 const SPIKED_FEE = 25_000n;
 
-export function obey(world: World, command: Command): void {
+function obey(world: World, command: Command): void {
   if (command.do === "fund") world.fund(command.address, command.xrp);
   if (command.do === "skip") world.skip(command.hours * HOUR);
   if (command.do === "lose") world.bridge.lose(5n);

@@ -103,7 +103,14 @@ export class LedgerClient {
     { from, to, limit, marker }: LedgerRange & { limit: number; marker?: unknown },
   ): Promise<HistoryPage> {
     const params = { account, ledger_index_min: from, ledger_index_max: to, limit, marker };
-    const reply = await this.call("account_tx", params, historyReply);
+    let reply = await this.call("account_tx", params, historyReply);
+    for (
+      let pages = 1;
+      reply.transactions.length === 0 && reply.marker && pages < MAX_PAGES;
+      pages++
+    ) {
+      reply = await this.call("account_tx", { ...params, marker: reply.marker }, historyReply);
+    }
     return { entries: reply.transactions, through: reply.ledger_index_max, marker: reply.marker };
   }
 

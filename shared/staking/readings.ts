@@ -5,7 +5,7 @@ import type { BridgePayment, ClaimedPayout } from "./payments";
 import type { SharePrice } from "./vault";
 
 /** A step usually runs within three minutes. After this long we offer its remedy. */
-export const STALL_TIME = 30 * MINUTE;
+const STALL_TIME = 30 * MINUTE;
 
 /** A payment can be proven to Flare for only this long. */
 export const PROOF_WINDOW = 14 * DAY;

@@ -90,6 +90,7 @@ test.each([
   ["a byte-order mark and CRLF", `\uFEFF${SAMPLE.replaceAll("\n", "\r\n")}`],
   ["other indentation", JSON.stringify(JSON.parse(SAMPLE), null, "\t")],
   ["long lines wrapped", SAMPLE.replace(/.{76}/g, "$&\r\n")],
+  ["a mail's words around it", `Here it is:\n${SAMPLE}\nSent from my phone`],
   ["padding up to 5 MB", SAMPLE.padEnd(5_000_000)],
 ])("a file saved again with %s still restores", async (_name, text) => {
   expect(await (await newPhone()).restore(text)).toEqual(ALL_ADDED);
@@ -114,6 +115,7 @@ test.each([
   ["too many rounds", withField({ kdfIterations: 2_000_001 }), "bad-rounds", PASSWORD],
   ["too few rounds", withField({ kdfIterations: 309_999 }), "bad-rounds", PASSWORD],
   ["a newer version", withField({ version: 2, iv: undefined }), "newer-version", PASSWORD],
+  ["a file cut short", SAMPLE.slice(0, 300), "damaged", PASSWORD],
   ["other JSON", '{"version":3}', "not-a-backup", PASSWORD],
   ["a file over 5 MB", SAMPLE.padEnd(5_000_001), "too-large", PASSWORD],
 ])("%s changes nothing", async (_name, text, problem, password) => {

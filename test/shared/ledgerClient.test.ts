@@ -89,6 +89,15 @@ test.each([
   });
 });
 
+test("history is followed through an empty page", async () => {
+  const empty = altered("24:25", (result) =>
+    Object.assign(result, { transactions: [], marker: { ledger: 9, seq: 0 } }),
+  );
+  const { ledger, calls } = cannedNode({ account_tx: [empty, "24:25"] });
+  expect((await ledger.history("r", { limit: 20 })).entries).not.toEqual([]);
+  expect(calls[1].marker).toEqual({ ledger: 9, seq: 0 });
+});
+
 test("a node whose pages never end does not hang the app", async () => {
   const account_lines = altered("30:33", (result) => (result.lines = []));
   expect(await cannedNode({ account_lines }).ledger.lines("r")).toEqual({

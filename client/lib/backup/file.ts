@@ -61,11 +61,14 @@ export async function readBackupFile(
   picked: PickedFile,
 ): Promise<Result<BackupFile, BackupProblem>> {
   if (picked.size > LIMITS.backupBytes) return refuse({ kind: "too-large" });
-  // No field holds white space, so whatever an editor or mail program added can go.
+  // No field holds white space, so whatever an editor or mail program added in or around it can go.
   const text = (await picked.text()).replace(/\s/g, "");
-  const file = parseJson(text, fileFormat);
-  if (!file)
-    return refuse({ kind: parseJson(text, laterFormat) ? "newer-version" : "not-a-backup" });
+  const json = text.slice(text.indexOf("{"), text.lastIndexOf("}") + 1);
+  const file = parseJson(json, fileFormat);
+  if (!file) {
+    if (parseJson(json, laterFormat)) return refuse({ kind: "newer-version" });
+    return refuse({ kind: text.includes("kdfIterations") ? "damaged" : "not-a-backup" });
+  }
   const { min, max } = LIMITS.backupRounds;
   return file.kdfIterations < min || file.kdfIterations > max
     ? refuse({ kind: "bad-rounds" })

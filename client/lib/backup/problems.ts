@@ -6,6 +6,7 @@ const TEXT = {
   "newer-version": "This backup is from a newer version of Tidemoor. Update the app to restore it.",
   "bad-rounds": "This backup's key stretching is outside 310,000 to 2,000,000 rounds.",
   "cannot-decrypt": "Cannot decrypt backup",
+  damaged: "Cannot decrypt backup: the file has been edited or cut short. Try another copy of it.",
   "bad-contents": "This backup opened, but what it holds is damaged. Nothing was changed.",
   "too-many-wallets": `That would make more than ${LIMITS.wallets} wallets. Remove some first.`,
   "too-many-contacts": "That would make more than 2,000 contacts. Delete some first.",

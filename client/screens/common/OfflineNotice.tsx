@@ -18,7 +18,12 @@ export function OfflineNotice(): ReactElement | null {
       />
     );
   return funds && fetchedAt ? (
-    <Notice tone="caution" icon="wifi-off" title={`Offline, as of ${format.moment(fetchedAt)}`} />
+    <Notice
+      tone="caution"
+      icon="wifi-off"
+      title={`Offline, as of ${format.moment(fetchedAt)}.`}
+      text="Nothing can be signed until the ledger answers."
+    />
   ) : (
     <Notice
       tone="caution"

@@ -75,7 +75,7 @@ export function XrpCard(): ReactElement | null {
           onPress={() => navigation.navigate("Token", { asset: XRP })}
         />
         <Inline spread wrap style={styles.figures}>
-          <View role="group" aria-label="Spendable">
+          <View role="group" aria-label="Spendable" style={styles.spendable}>
             <Text variant="small" tone="muted">
               Spendable
             </Text>
@@ -104,5 +104,6 @@ export function XrpCard(): ReactElement | null {
 const styles = StyleSheet.create({
   title: { flex: 1 },
   figures: { paddingVertical: SPACE.md },
+  spendable: { maxWidth: "100%" },
   reserve: { alignItems: "flex-end", marginLeft: "auto" },
 });

@@ -35,7 +35,7 @@ export function MoveScreen({ navigation, route }: ScreenProps<"Move">): ReactEle
   const { format } = useUi();
   const { clock } = useApp().ports;
   const [{ slippagePct }, change] = useSettings();
-  const firstToken = useTokenChoices("")[0]?.asset ?? XRP;
+  const firstToken = useTokenChoices()[0]?.asset ?? XRP;
   const { from: start = XRP, to: end = isToken(start) ? XRP : firstToken } = route.params;
   const [form, setForm] = useState({ from: start, to: end, text: "" });
   const [choosingSlippage, setChoosingSlippage] = useState(false);

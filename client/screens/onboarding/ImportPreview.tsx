@@ -1,24 +1,15 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import {
-  AddressBlock,
-  Button,
-  Card,
-  Fact,
-  Field,
-  FormScreen,
-  Headline,
-  Notice,
-} from "@/components";
+import { AddressBlock, Button, Card, Fact, FormScreen, Headline, Notice } from "@/components";
 import { useUi } from "@/hooks/ui/useUi";
 import { useOtherAccount } from "@/hooks/useAccount";
 import { useAddWallet } from "@/hooks/useAddWallet";
 import { useWallets } from "@/hooks/useApp";
 import { UNKNOWN } from "@/lib/format";
-import { describeInput } from "@/lib/input/problems";
 import { readName } from "@/lib/input/text";
 import type { Account } from "@/lib/vault/keys";
 import { ALGORITHM_NAMES, freeLabel, isDuplicate } from "@/lib/vault/wallet";
+import { WalletNameField } from "../common/WalletNameField";
 
 export function ImportPreview({
   account,
@@ -95,14 +86,7 @@ export function ImportPreview({
           text={`This adds the key to “${existing.label}”, which can then sign.`}
         />
       )}
-      {(!existing || existing.keyMissing) && (
-        <Field
-          label="Wallet name"
-          value={label}
-          onChange={setLabel}
-          error={name.ok ? undefined : describeInput(name.problem)}
-        />
-      )}
+      {(!existing || existing.keyMissing) && <WalletNameField value={label} onChange={setLabel} />}
     </FormScreen>
   );
 }

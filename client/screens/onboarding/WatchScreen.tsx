@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
-import { Button, Field, Footnote, FormScreen, Notice } from "@/components";
+import { Button, Footnote, FormScreen, Notice } from "@/components";
 import { useAddWallet } from "@/hooks/useAddWallet";
 import { useApp, useWallets } from "@/hooks/useApp";
-import { describeInput } from "@/lib/input/problems";
 import { readRecipient } from "@/lib/input/recipient";
 import { readName } from "@/lib/input/text";
 import { watchedAccount } from "@/lib/vault/keys";
 import { freeLabel } from "@/lib/vault/wallet";
 import { AddressField } from "../common/AddressField";
+import { WalletNameField } from "../common/WalletNameField";
 
 export function WatchScreen(): ReactElement {
   const { network } = useApp().ports.config;
@@ -43,12 +43,7 @@ export function WatchScreen(): ReactElement {
         onChange={setText}
         error={existing && `This address is already on this device, as “${existing.label}”.`}
       />
-      <Field
-        label="Wallet name"
-        value={label}
-        onChange={setLabel}
-        error={name.ok ? undefined : describeInput(name.problem)}
-      />
+      <WalletNameField value={label} onChange={setLabel} />
     </FormScreen>
   );
 }

@@ -46,7 +46,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
           <Text variant="title" role="heading">
             Tidemoor
           </Text>
-          <Text tone="muted">Your XRP, held by you alone.</Text>
+          <Text tone="muted" center>
+            Your XRP, held by you alone.
+          </Text>
         </Column>
         {PROMISES.map((promise) => (
           <Card key={promise.title}>

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
-import { AddressBlock, Button, Card, Fact, Field, FormScreen, Row } from "@/components";
+import { AddressBlock, Button, Card, Fact, FormScreen, Row } from "@/components";
 import { useTask } from "@/hooks/ui/useTask";
 import { useUi } from "@/hooks/ui/useUi";
 import { useApp, useWalletAt } from "@/hooks/useApp";
-import { describeInput } from "@/lib/input/problems";
 import { readName } from "@/lib/input/text";
 import { canSign } from "@/lib/vault/wallet";
 import type { ScreenProps } from "@/navigation/types";
 import { DiscardGuard } from "../common/DiscardGuard";
 import { kindName } from "./WalletRow";
+import { WalletNameField } from "../common/WalletNameField";
 
 export function WalletScreen({ navigation, route }: ScreenProps<"Wallet">): ReactElement | null {
   const { address } = route.params;
@@ -30,12 +30,7 @@ export function WalletScreen({ navigation, route }: ScreenProps<"Wallet">): Reac
         )
       }
     >
-      <Field
-        label="Wallet name"
-        value={label}
-        onChange={setLabel}
-        error={name.ok ? undefined : describeInput(name.problem)}
-      />
+      <WalletNameField value={label} onChange={setLabel} />
       <Card>
         <AddressBlock label="Address" address={address} />
         <Fact label="Kind" value={kindName(wallet)} />
