@@ -94,7 +94,7 @@ export function portfolioOf(payments: readonly BridgePayment[], readings: Readin
 
   return {
     positions: stakes.map((stake) => inTurn(positionOf(stake, readings))),
-    strays: straysOf(stakes, redemptions.values(), readings).map(inTurn),
+    strays: straysOf(stakes, redemptions.values(), payments, readings).map(inTurn),
     pendingStep,
     approval: approvalOf(payments, readings),
   };

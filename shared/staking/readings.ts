@@ -1,6 +1,7 @@
-import type { Drops } from "../amounts";
+import { larger, type Drops } from "../amounts";
 import type { BridgeFees } from "../api/staking";
 import { DAY, MINUTE } from "../time";
+import { bridged } from "./fees";
 import type { BridgePayment, ClaimedPayout } from "./payments";
 import type { SharePrice } from "./vault";
 
@@ -74,6 +75,12 @@ export function isExpired(payment: BridgePayment, readings: Readings): boolean {
 export function isLive(payment: BridgePayment, readings: Readings): boolean {
   if (!payment.succeeded || hasRun(payment, readings) || isExpired(payment, readings)) return false;
   return payment.instruction.step === "deposit" || !isOvertaken(payment, readings.nonce);
+}
+
+/** What a "send back" payment carries to bring a small balance up to the bridge's minimum. */
+export function topUpIn({ instruction, paid }: BridgePayment, { fees }: Readings): Drops {
+  const topped = instruction.step === "redeem" && instruction.amount <= fees.minRedemption;
+  return topped ? larger(0n, bridged(paid, fees)) : 0n;
 }
 
 export function delayOf(payment: BridgePayment, readings: Readings): number | undefined {

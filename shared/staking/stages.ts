@@ -1,7 +1,15 @@
 import { larger } from "../amounts";
 import type { NextAction, PositionStatus, Stage } from "../api/staking";
 import type { BridgePayment } from "./payments";
-import { delayOf, hasRun, isExpired, isOvertaken, isStalled, type Readings } from "./readings";
+import {
+  delayOf,
+  hasRun,
+  isExpired,
+  isOvertaken,
+  isStalled,
+  topUpIn,
+  type Readings,
+} from "./readings";
 import type { Stake } from "./trace";
 
 export type Standing = [status: PositionStatus, stage: Stage, next?: NextAction];
@@ -16,7 +24,7 @@ export function redeemAll({ nonce, idleFxrp, fees }: Readings): NextAction {
 /** A stalled step that carries no money is signed again with the same nonce: only one can run. */
 export function remedyFor(payment: BridgePayment, readings: Readings): NextAction | undefined {
   const { instruction } = payment;
-  if (!isStalled(payment, readings)) return undefined;
+  if (!isStalled(payment, readings) || topUpIn(payment, readings) > 0n) return undefined;
   if (instruction.step === "recover" || instruction.step === "deposit") return undefined;
   if (instruction.step === "redeem") return redeemAll(readings);
   return { ...instruction, nonce: readings.nonce } as NextAction;
@@ -60,8 +68,9 @@ export function standingOf(stake: Stake, readings: Readings): Standing {
 
   const last = stake.steps.at(-1);
   if (last && !hasRun(last, readings)) {
-    const remedy = remedyFor(last, readings);
-    return remedy ? [leaving, "stalled", remedy] : [leaving, IN_FLIGHT[stake.place]];
+    return isStalled(last, readings)
+      ? [leaving, "stalled", remedyFor(last, readings)]
+      : [leaving, IN_FLIGHT[stake.place]];
   }
   if (stake.place === "vault") {
     return ["active", "earning", { step: "request", nonce, shares: stake.held }];

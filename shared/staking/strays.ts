@@ -1,15 +1,17 @@
 import { sum } from "../amounts";
 import type { Stray } from "../api/staking";
-import type { Readings } from "./readings";
+import type { BridgePayment } from "./payments";
+import { isLive, topUpIn, type Readings } from "./readings";
 import type { Redemption } from "./redemption";
 import { redeemAll } from "./stages";
-import type { Stake } from "./trace";
+import { partOf, type Stake } from "./trace";
 import { shareValue } from "./vault";
 
 /** What the wallet has on Flare beyond what its known deposits account for. */
 export function straysOf(
   stakes: readonly Stake[],
   redemptions: Iterable<Redemption>,
+  payments: readonly BridgePayment[],
   readings: Readings,
 ): Stray[] {
   const { nonce, now } = readings;
@@ -26,8 +28,11 @@ export function straysOf(
       nextAction: now >= availableAt ? { step: "claim", nonce, period } : null,
     }));
 
-  const traced = new Set(stakes.flatMap(({ exits }) => exits.map((exit) => exit.redemption)));
-  const owed = sum([...redemptions].map((one) => (traced.has(one) ? 0n : one.owed)));
+  const owed = sum([
+    ...[...redemptions].map((redemption) => redemption.owed),
+    ...stakes.flatMap(({ exits }) => exits.map((exit) => -partOf(exit, exit.redemption.owed))),
+    ...payments.map((payment) => (isLive(payment, readings) ? topUpIn(payment, readings) : 0n)),
+  ]);
 
   const strays: Stray[] = [
     {

@@ -252,14 +252,20 @@ describe("a payout", () => {
     expect(await standing(id)).toBe("failed blocked");
   });
 
-  test("below the bridge's minimum is topped up by its own payment", async () => {
+  test("below the bridge's minimum is topped up by its own payment, which is never offered twice", async () => {
     const id = await rig.stake(10.3);
     world.bridge.lose(70n);
     world.settle();
     await rig.advance(id);
     world.skip(61 * DAY);
     await rig.advance(id);
+    faults.executorsIdle = true;
     await rig.advance(id);
+    world.skip(HOUR);
+    expect(await standing(id)).toBe("unstaking stalled");
+    expect((await rig.overview()).strays).toMatchObject([{ kind: "payout" }]);
+    faults.executorsIdle = false;
+    world.settle();
     expect([await standing(id), world.onFlare(rig.address).fxrp]).toEqual(["completed paid", 0n]);
   });
 });

@@ -6,7 +6,7 @@ const RUNS = Number(process.env.SIMULATION_RUNS ?? 240);
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 0);
 const NO_TIME_LIMIT = 2 ** 31 - 1;
 
-// A staking run takes some twenty times as long as a paying one.
+// A staking run takes several times as long as a paying one.
 const seeds = Array.from({ length: RUNS }, (_, index) => FIRST_SEED + index);
 const stakes = (seed) => seed % 20 === 0;
 

@@ -8,11 +8,13 @@ import {
 } from "@/lib/staking/plans";
 import { hasEnded } from "@/lib/staking/position";
 import { sum, toDrops } from "@shared/amounts";
+import { bridged, minimumStake } from "@shared/staking/fees";
 import { decodePayoutMemo } from "@shared/staking/memo";
+import { PROOF_WINDOW } from "@shared/staking/readings";
 import { shareValue } from "@shared/staking/vault";
 import { DAY, HOUR } from "@shared/time";
 import { FEES, RequestStatus } from "../../dev/bridge/chain";
-import { bridged } from "@shared/staking/fees";
+
 import { stakingServer } from "../support/rig";
 import { Chaos } from "./chaos";
 
@@ -39,7 +41,10 @@ function trulyAway({ world, address }) {
     ...[...requests.values()].map(({ status, value }) =>
       status === RequestStatus.Active ? value : 0n,
     ),
-    ...world.bridge.waiting.map(({ drops }) => bridged(drops, FEES)),
+    // By the bridge's rules, a top-up that no one ran in time is lost. Deposits stay on the books.
+    ...world.bridge.waiting
+      .filter(({ drops, time }) => drops >= minimumStake(FEES) || world.now() < time + PROOF_WINDOW)
+      .map(({ drops }) => bridged(drops, FEES)),
   ]);
 }
 

@@ -168,7 +168,10 @@ export function whereabouts(
 ): string {
   const { stage, status, recoverBy } = position;
   if (stage === "stalled" && status !== "pending") {
-    return "Your last step has not run on Flare, so your XRP is where it was before. Sign the step again: only one copy can run.";
+    const advice = position.nextAction
+      ? "Sign the step again: only one copy can run."
+      : "It carries XRP of its own, so wait for it: a second copy would be lost.";
+    return `Your last step has not run on Flare, so your XRP is where it was before. ${advice}`;
   }
   const cause =
     stage === "stalled" && blockers.includes("vault-full")
