@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { RADIUS, SPACE } from "@/constants/theme";
-import { useUi } from "@/hooks/ui/useUi";
+import { useIsCramped, useUi } from "@/hooks/ui/useUi";
 import { Icon } from "./Icon";
 import { Column, Inline } from "./Layout";
 import { Text } from "./Text";
@@ -23,6 +23,7 @@ export function Pills<Option>({
   nameOf = String,
 }: ChoiceProps<Option>): ReactElement {
   const { colors } = useUi();
+  const variant = useIsCramped() ? "caption" : "small";
   return (
     <Inline gap="xs" wrap role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -40,7 +41,7 @@ export function Pills<Option>({
               { backgroundColor: option === chosen ? colors.brand : colors.raised },
             ]}
           >
-            <Text variant="small" strong tone={option === chosen ? "onBrand" : "text"}>
+            <Text variant={variant} strong tone={option === chosen ? "onBrand" : "text"}>
               {nameOf(option)}
             </Text>
           </Column>

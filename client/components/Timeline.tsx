@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { useUi } from "@/hooks/ui/useUi";
-
 import { IconButton } from "./Button";
 import { Panel } from "./Card";
 import { Icon } from "./Icon";

@@ -14,7 +14,6 @@ import { PROOF_WINDOW } from "@shared/staking/readings";
 import { shareValue } from "@shared/staking/vault";
 import { DAY, HOUR } from "@shared/time";
 import { FEES, RequestStatus } from "../../dev/bridge/chain";
-
 import { stakingServer } from "../support/rig";
 import { Chaos } from "./chaos";
 

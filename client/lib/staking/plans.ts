@@ -5,7 +5,6 @@ import { bridged, EXIT_STEPS, paidOut, paymentFor, stepFee } from "@shared/staki
 import { encodeMemo, type Instruction } from "@shared/staking/memo";
 import { bridgePayment } from "@shared/staking/payments";
 import { PINS, sameFlareAddress } from "@shared/staking/pins";
-
 import type { Trails } from "../account/trails";
 import type { Backend } from "../backend";
 import type { Outbox } from "../payments/outbox";

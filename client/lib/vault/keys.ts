@@ -1,6 +1,6 @@
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { HDKey } from "@scure/bip32";
-import { entropyToMnemonic, mnemonicToSeedSync } from "@scure/bip39";
+import { entropyToMnemonic, mnemonicToSeed } from "@scure/bip39";
 import { wordlist } from "@scure/bip39/wordlists/english.js";
 import {
   decodeSeed,
@@ -45,9 +45,13 @@ export function placesToConfirm(randomBytes: Ports["randomBytes"]): number[] {
 }
 
 // xrpl's own fromMnemonic ignores a passphrase, and so gives another account without an error.
-function phraseKeys(mnemonic: string, passphrase: string | undefined, path: string): KeyPair {
+async function phraseKeys(
+  mnemonic: string,
+  passphrase: string | undefined,
+  path: string,
+): Promise<KeyPair> {
   const { publicKey, privateKey } = HDKey.fromMasterSeed(
-    mnemonicToSeedSync(mnemonic, passphrase),
+    await mnemonicToSeed(mnemonic, passphrase),
   ).derive(path);
   if (!publicKey || !privateKey) throw new Error("The path gives no key");
   return {
@@ -75,7 +79,7 @@ export async function deriveAccount(
     const keys = deriveKeypair(secret.seed, { algorithm: ECDSA[used] });
     return { kind: "seed", algorithm: used, ...withKeys(keys) };
   }
-  const keys = phraseKeys(secret.mnemonic, secret.passphrase, derivationPath);
+  const keys = await phraseKeys(secret.mnemonic, secret.passphrase, derivationPath);
   return { kind: "mnemonic", algorithm: "secp256k1", derivationPath, ...withKeys(keys) };
 }
 

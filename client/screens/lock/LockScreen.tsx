@@ -8,14 +8,16 @@ import { WayOut } from "./WayOut";
 import { Unlock } from "./Unlock";
 
 export function LockScreen(): ReactElement {
-  const { session } = useApp();
+  const { session, settings, vault } = useApp();
   const biometrics = useBiometrics();
   const [held, hold] = useHeldVault();
   const [forgot, setForgot] = useState(false);
 
-  const open = (vault: OpenVault, biometricsLapsed: boolean): void => {
-    if (biometricsLapsed && biometrics.name) return hold(vault);
-    vault.close();
+  const open = (opened: OpenVault, biometricsLapsed: boolean): void => {
+    if (biometricsLapsed && biometrics.name) return hold(opened);
+    opened.close();
+    // A reinstall on iOS resets the setting but keeps the copy. Off must mean off.
+    if (!settings.data.biometricsEnabled) vault.disableBiometrics().catch(() => undefined);
     session.unlock();
   };
 

@@ -5,7 +5,6 @@ import { useAddWallet } from "@/hooks/useAddWallet";
 import { useApp, useWallets } from "@/hooks/useApp";
 import { deriveAccount, newPhrase, placesToConfirm, type Account } from "@/lib/vault/keys";
 import { freeLabel } from "@/lib/vault/wallet";
-import { pause, SECOND } from "@shared/time";
 import { SecretArea } from "../common/SecretArea";
 import { ConfirmWords } from "./ConfirmWords";
 import { Precautions } from "./Precautions";
@@ -28,11 +27,8 @@ export function CreateScreen(): ReactElement {
     setStep({ name: "words" });
     if (fresh) return;
     const phrase = newPhrase(randomBytes);
-    // The key is derived once the words are up, while the user writes.
-    setFresh({
-      phrase,
-      account: pause(SECOND / 4).then(() => deriveAccount({ mnemonic: phrase })),
-    });
+    // The key is derived while the user writes.
+    setFresh({ phrase, account: deriveAccount({ mnemonic: phrase }) });
   };
 
   if (!fresh || step.name === "precautions") return <Precautions onReveal={reveal} />;

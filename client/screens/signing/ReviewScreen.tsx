@@ -1,6 +1,6 @@
 import { CommonActions } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { Button, Checkbox, Footnote, Notice, Screen } from "@/components";
+import { Button, Checkbox, Ending, Footnote, Notice, Screen } from "@/components";
 import { useTask } from "@/hooks/ui/useTask";
 import { useUi } from "@/hooks/ui/useUi";
 import { useApp } from "@/hooks/useApp";
@@ -80,31 +80,25 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">): ReactElemen
   };
 
   return (
-    <Screen
-      title="Review"
-      footer={
-        <>
-          <Notice tone="danger" text={setback} />
-          <Footnote>
-            {unaccepted
-              ? "Tick each warning above to go on."
-              : "Payments are final once validated."}
-          </Footnote>
-          <Button
-            icon="lock"
-            label={intent.kind === "send" ? "Confirm and send" : "Confirm and sign"}
-            disabled={unaccepted}
-            busy={confirm.busy}
-            onPress={confirm.run}
-          />
-        </>
-      }
-    >
+    <Screen title="Review">
       {toAccept.map(notice)}
       <Summary intent={intent} prepared={prepared} />
       {prepared.warnings
         .filter((warning) => !needsConsent(warning) && warning.kind !== "first-payment")
         .map(notice)}
+      <Ending>
+        <Notice tone="danger" text={setback} />
+        <Footnote>
+          {unaccepted ? "Tick each warning above to go on." : "Payments are final once validated."}
+        </Footnote>
+        <Button
+          icon="lock"
+          label={intent.kind === "send" ? "Confirm and send" : "Confirm and sign"}
+          disabled={unaccepted}
+          busy={confirm.busy}
+          onPress={confirm.run}
+        />
+      </Ending>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Button, Screen } from "@/components";
+import { Button, Ending, Screen } from "@/components";
 import { useActiveWallet, useApp, useSettings } from "@/hooks/useApp";
 import { useStaking } from "@/hooks/useStaking";
 import { Risks } from "./Risks";
@@ -16,18 +16,16 @@ export function StakeScreen(): ReactElement {
   if (staking.draft) return <StakeProgressScreen />;
   if (stakingRisksAcceptedAt) return <StakeForm staking={staking} />;
   return (
-    <Screen
-      title="Stake"
-      footer={
+    <Screen title="Stake">
+      <StatusNotice staking={staking} />
+      <StakedCard />
+      <Risks staking={staking} />
+      <Ending>
         <Button
           label="I understand, continue"
           onPress={() => change({ stakingRisksAcceptedAt: clock.now() })}
         />
-      }
-    >
-      <StatusNotice staking={staking} />
-      <StakedCard />
-      <Risks staking={staking} />
+      </Ending>
     </Screen>
   );
 }

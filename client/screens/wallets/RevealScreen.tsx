@@ -3,6 +3,7 @@ import {
   Button,
   Card,
   CardBlock,
+  Ending,
   Fact,
   Footnote,
   Headline,
@@ -67,17 +68,14 @@ export function RevealScreen({ route }: ScreenProps<"Reveal">): ReactElement | n
     );
   }
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <Footnote>{`This closes by itself after ${count(SHOWN_MINUTES, "minute")}.`}</Footnote>
-          <Button kind="outline" label="Hide" onPress={() => setSecret(undefined)} />
-        </>
-      }
-    >
+    <Screen title={title}>
       <SecretArea>
-        {"mnemonic" in secret && <WordGrid phrase={secret.mnemonic} />}
+        {"mnemonic" in secret && (
+          <>
+            <Footnote>{`All ${secret.mnemonic.split(" ").length} words are needed${secret.passphrase ? ", and the passphrase below them" : ""}.`}</Footnote>
+            <WordGrid phrase={secret.mnemonic} />
+          </>
+        )}
         <Card>
           {"seed" in secret && <Verbatim label="Seed" text={secret.seed} />}
           {"mnemonic" in secret && secret.passphrase !== undefined && (
@@ -89,6 +87,10 @@ export function RevealScreen({ route }: ScreenProps<"Reveal">): ReactElement | n
           <Fact label="Algorithm" value={ALGORITHM_NAMES[wallet.algorithm]} />
         </Card>
       </SecretArea>
+      <Ending>
+        <Footnote>{`This closes by itself after ${count(SHOWN_MINUTES, "minute")}.`}</Footnote>
+        <Button kind="outline" label="Hide" onPress={() => setSecret(undefined)} />
+      </Ending>
     </Screen>
   );
 }
