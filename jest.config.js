@@ -25,6 +25,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(4, require("node:os").availableParallelism()),
   // Child processes cannot report a failed comparison of bigints; threads can.
   workerThreads: true,
   projects: [

@@ -1,10 +1,11 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { browserOptions } from "./dev/browser";
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "100%",
+  workers: Math.min(4, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 25_000 },
   reporter: "list",

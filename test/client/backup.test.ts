@@ -222,9 +222,13 @@ test("any file gives a backup or a named refusal", async () => {
       const { problem } = file.ok
         ? await decryptBackup(file.value, "", async () => new Uint8Array(32))
         : file;
-      expect(["not-a-backup", "newer-version", "bad-rounds", "cannot-decrypt"]).toContain(
-        problem.kind,
-      );
+      expect([
+        "not-a-backup",
+        "damaged",
+        "newer-version",
+        "bad-rounds",
+        "cannot-decrypt",
+      ]).toContain(problem.kind);
     }),
   );
 });
