@@ -128,6 +128,15 @@ describe("against the stand-in ledger", () => {
     expect(rig.balance).toBe(14_999_990n);
   });
 
+  test("a lost payment is sent again about once a ledger, not at every check", async () => {
+    const submit = jest.fn(() => Promise.reject(new Error("lost")));
+    onSubmit(submit);
+    await rig.confirm(prepared);
+    for (let seconds = 0; seconds <= 4; seconds++, rig.world.clockOffset += 1_000)
+      await rig.app.outbox.settle();
+    expect(submit.mock.calls).toEqual([submit.mock.calls[0], submit.mock.calls[0]]);
+  });
+
   test("a second payment waits for the first, until that has provably expired", async () => {
     onSubmit(() => Promise.reject(new Error("lost")));
     await rig.confirm(prepared);

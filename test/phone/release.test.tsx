@@ -6,6 +6,7 @@ import { registerRootComponent } from "expo";
 import { items } from "expo-secure-store";
 import { AppState, BackHandler, Platform } from "react-native";
 import "@/index";
+import { pause } from "@shared/time";
 import { BOB, DEMO, FRIEND } from "../../dev/logins";
 import { directTransport } from "../../dev/world/serve";
 import { World } from "../../dev/world/world";
@@ -32,6 +33,9 @@ timeoutManager.setTimeoutProvider({
 
 // The app also updates on its own timers, outside any act().
 beforeAll(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// The cache's last write comes up to two seconds after the last change.
+afterAll(() => pause(2_100));
 
 const [[Release]] = registerRootComponent.mock.calls;
 

@@ -1,16 +1,20 @@
 import * as z from "zod/mini";
 import type { Clock, KeyValueStore } from "@/ports";
 import type { LedgerClient } from "@shared/ledger/client";
+import { SECOND } from "@shared/time";
 import { StoredRecord } from "../store/record";
 import { isInFlight, isSettled, outboxEntryFormat, type OutboxEntry } from "./outboxEntry";
 import { verdictOn, type Verdict } from "./settle";
 
 /** Settled payments are kept a while, because one that expired is in no ledger's history. */
 const KEPT_PER_WALLET = 10;
+/** About one ledger. Public nodes count a submit heavily against their rate limit. */
+const RESEND_AFTER = 4 * SECOND;
 
 /** Signed payments, newest first, from before they are first sent until their result is certain. */
 export class Outbox {
   readonly record: StoredRecord<OutboxEntry[]>;
+  private readonly lastSent = new Map<string, number>();
 
   constructor(
     store: KeyValueStore,
@@ -52,6 +56,9 @@ export class Outbox {
 
   /** Sending the same blob again is safe: the ledger takes a sequence number only once. */
   private async submit(entry: OutboxEntry): Promise<void> {
+    const now = this.clock.uptime();
+    if (now - (this.lastSent.get(entry.hash) ?? -Infinity) < RESEND_AFTER) return;
+    this.lastSent.set(entry.hash, now);
     const resultCode = await this.ledger.submit(entry.blob).catch(() => undefined);
     await this.advance(entry, {
       status: resultCode?.startsWith("tem") ? "failed" : "submitted",
