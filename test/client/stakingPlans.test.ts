@@ -142,6 +142,17 @@ test("the deposit is offered only once its approval has run, and only once", asy
   expect([await stage(), await rig.refusalOf(deposit())]).toEqual([undefined, "approval-needed"]);
 });
 
+test("if an old, smaller approval runs in place of the new one, the draft asks for another", async () => {
+  rig.world.faults.executorsIdle = true;
+  await rig.pay(approve(20));
+  rig.world.bridge.waiting[0].proven = true;
+  rig.world.skip(15 * DAY);
+  await rig.pay(approve(100), () => (rig.world.faults.executorsIdle = false));
+  expect(
+    draftStage(rig.app.stakeDrafts.data[rig.address], await rig.overview(), [], PINS.main),
+  ).toBe("outdated");
+});
+
 test("an approval that no one ran within 14 days ends its draft", async () => {
   rig.world.faults.executorsIdle = true;
   await rig.pay(approve());

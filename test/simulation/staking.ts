@@ -70,10 +70,10 @@ async function checkMoney(rig) {
 async function offers(rig) {
   const overview = await rig.overview();
   const draft = rig.app.stakeDrafts.data[rig.address];
-  const ready =
-    draft && draftStage(draft, overview, rig.app.outbox.record.data, rig.app.pins) === "ready";
+  const stage = draft && draftStage(draft, overview, rig.app.outbox.record.data, rig.app.pins);
+  const draftPlan = { ready: depositPlan, outdated: approvalPlan }[stage];
   return [
-    ready && (() => depositPlan(rig.app, toDrops(draft.amountXrp))),
+    draftPlan && (() => draftPlan(rig.app, toDrops(draft.amountXrp))),
     overview.pendingStep?.remedy && (() => remedyPlan(rig.app)),
     ...overview.positions.map(
       ({ id, nextAction }) => nextAction && (() => positionPlan(rig.app, id)),

@@ -57,8 +57,7 @@ const FIXED_TEXT = {
     "This wallet's settings refuse plain XRP payments (it requires a tag or approval, or declines XRP), so the payout would be lost.",
   "catching-up": "The staking status has not caught up with your last step. Try again in a moment.",
   "step-pending": "An earlier staking step has not run on Flare yet.",
-  "approval-needed":
-    "The approval no longer covers this deposit. Cancel this stake and start again.",
+  "approval-needed": "No approval covers this deposit. Approve it again first.",
   "nothing-to-sign": "There is nothing to sign for this just now.",
   "not-our-deposit": "That deposit is not in this wallet's history, so nothing will be signed.",
 };

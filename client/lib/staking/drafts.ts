@@ -1,7 +1,9 @@
 import * as z from "zod/mini";
 import type { KeyValueStore } from "@/ports";
+import { toDrops } from "@shared/amounts";
 import type { StakeOverview } from "@shared/api/staking";
 import { countField, decimalField } from "@shared/fields";
+import { bridged } from "@shared/staking/fees";
 import { bridgeMemo } from "@shared/staking/payments";
 import type { BridgePins } from "@shared/staking/pins";
 import { isInFlight, transactionOf, type OutboxEntry } from "../payments/outboxEntry";
@@ -17,7 +19,8 @@ export function draftsRecord(store: KeyValueStore): StoredRecord<Record<string, 
   return new StoredRecord(store, "stakeDrafts", z.record(z.string(), draftFormat), {});
 }
 
-export type DraftStage = "approving" | "stalled" | "ready";
+/** `outdated`: the approval that ran covers too little, as after a change in the bridge's fees. */
+export type DraftStage = "approving" | "stalled" | "outdated" | "ready";
 
 /** Undefined if the approval was never sent, or the deposit has been. */
 export function draftStage(
@@ -37,7 +40,11 @@ export function draftStage(
     )
     .flatMap((entry) => bridgeMemo(transactionOf(entry), pins)?.instruction ?? []);
   if (sent.some((one) => one.step === "deposit" && one.nonce > nonce)) return undefined;
-  if (overview?.approval?.nonce === nonce) return "ready";
+  if (overview?.approval?.nonce === nonce) {
+    return overview.allowance < bridged(toDrops(draft.amountXrp), overview.fees)
+      ? "outdated"
+      : "ready";
+  }
   if (overview?.pendingStep?.step === "approve")
     return overview.pendingStep.remedy ? "stalled" : "approving";
   return sent.some((one) => one.step === "approve" && one.nonce === nonce)

@@ -6,7 +6,7 @@ import { useUi } from "@/hooks/ui/useUi";
 import { useActiveWallet, useApp } from "@/hooks/useApp";
 import { useReview } from "@/hooks/useReview";
 import { useStaking } from "@/hooks/useStaking";
-import { depositPlan, remedyPlan } from "@/lib/staking/plans";
+import { approvalPlan, depositPlan, remedyPlan } from "@/lib/staking/plans";
 import { without } from "@/lib/store/record";
 import { ReviewButton } from "../common/ReviewButton";
 import { RisksButton } from "./StakeRisksScreen";
@@ -22,6 +22,11 @@ const STAGES = {
     tag: { label: "Taking longer than usual", tone: "caution", icon: "alert-triangle" },
     state: "stuck",
     lead: "The bridge has not run the approval. Wait, or sign it again.",
+  },
+  outdated: {
+    tag: { label: "Your turn", tone: "caution", icon: "edit-3" },
+    state: "stuck",
+    lead: "The approval that ran covers less than this stake, so it needs a new one.",
   },
   ready: {
     tag: { label: "Your turn", tone: "accent", icon: "edit-3" },
@@ -59,6 +64,7 @@ export function StakeProgressScreen(): ReactElement {
   const plans = {
     approving: undefined,
     stalled: remedyPlan(app),
+    outdated: approvalPlan(app, draft.payment),
     ready: depositPlan(app, draft.payment),
   };
 
@@ -70,7 +76,7 @@ export function StakeProgressScreen(): ReactElement {
         <>
           <ReviewButton
             review={review}
-            label={draft.stage === "stalled" ? "Sign the approval again" : "Review the deposit"}
+            label={state === "stuck" ? "Sign the approval again" : "Review the deposit"}
             plan={!hold && plans[draft.stage]}
             hint={hold ?? "The deposit opens once the approval has run."}
           />

@@ -64,6 +64,7 @@ export function StakedCard(): ReactElement | null {
             {
               approving: "Step 1 of 2",
               stalled: "The approval has stalled",
+              outdated: "Approve it again",
               ready: "Sign the deposit",
             }[draft.stage]
           }
