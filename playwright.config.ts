@@ -2,6 +2,9 @@ import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { browserOptions } from "./dev/browser";
 
+// A zone where it is about noon, so that "Today" does not end in the middle of a run.
+const hoursWest = new Date().getUTCHours() - 12;
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -13,7 +16,7 @@ export default defineConfig({
     launchOptions: browserOptions(),
     viewport: { width: 390, height: 844 },
     locale: "en-US",
-    timezoneId: "UTC",
+    timezoneId: `Etc/GMT${hoursWest < 0 ? "" : "+"}${hoursWest}`,
     colorScheme: "dark",
     actionTimeout: 25_000,
     permissions: ["clipboard-read", "clipboard-write"],

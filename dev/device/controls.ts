@@ -23,7 +23,7 @@ interface Controls {
   code?: string;
   captureBlocks: string[];
   running: boolean;
-  /** Counts the panel's commands. The app takes each as a change of connection, and reads afresh. */
+  /** Raised after the panel's commands. The app takes that as a change of connection, and reads afresh. */
   commands: number;
 }
 

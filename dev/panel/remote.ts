@@ -18,17 +18,18 @@ export const BACKEND_URL = `http://${HOST}:${Number(PAGE_OPTIONS.get("backend") 
 /** What the app learned from a ledger that no longer exists. Wallets and contacts stay. */
 const LEDGER_RECORDS = ["snapshots", "outbox", "trails", "stakeDrafts"];
 
+/** At once, and again when the backend's one-second cache has passed. */
+const REREAD_AFTER = [0, 3 * SECOND];
+
 export async function command(order: Command): Promise<void> {
   const { id, clockOffset, faults } = (
     await axios.post<WorldStatus>(`${NODE_URL}/dev`, order, { timeout: 5 * SECOND })
   ).data;
-  const { worldId = id, commands } = controls.getState();
-  controls.setState({
-    worldId: id,
-    clockOffset,
-    faults,
-    commands: commands + Number(order.do !== "nothing"),
-  });
+  const { worldId = id } = controls.getState();
+  controls.setState({ worldId: id, clockOffset, faults });
+  for (const delay of order.do === "nothing" ? [] : REREAD_AFTER) {
+    setTimeout(() => controls.setState(({ commands }) => ({ commands: commands + 1 })), delay);
+  }
   if (worldId !== id)
     await relaunch(() => Promise.all(LEDGER_RECORDS.map((key) => records.removeItem(key))));
 }
