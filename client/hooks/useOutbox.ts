@@ -7,7 +7,10 @@ import { walletKey } from "./snapshots";
 import { useActiveWallet, useApp } from "./useApp";
 
 export function useOutbox(): OutboxEntry[] {
-  const { address } = useActiveWallet();
+  return useOutboxOf(useActiveWallet().address);
+}
+
+export function useOutboxOf(address: string): OutboxEntry[] {
   const entries = useStore(useApp().outbox.record.state);
   return useMemo(() => entries.filter((entry) => entry.address === address), [entries, address]);
 }

@@ -10,6 +10,7 @@ import type { Position, StakeOverview } from "@shared/api/staking";
 import { MINUTE, SECOND } from "@shared/time";
 import { isFailing, KEPT, walletKey } from "./snapshots";
 import { useActiveWallet, useApp } from "./useApp";
+import { useOutboxOf } from "./useOutbox";
 import { useTrail } from "./useWalletSync";
 
 const BUSY_POLL = 3 * SECOND;
@@ -28,10 +29,10 @@ export interface StakingView {
 
 /** Unless `opened`, the server is asked only about a wallet that has staked. */
 export function useStaking(address: string, opened = false): StakingView {
-  const { backend, stakeDrafts, outbox, pins } = useApp();
+  const { backend, stakeDrafts, pins } = useApp();
   const { deposits, lastBridgeLedger } = useTrail(address);
   const saved = useStore(stakeDrafts.state, (drafts) => drafts[address]);
-  const sent = useStore(outbox.record.state).filter((entry) => entry.address === address);
+  const sent = useOutboxOf(address);
 
   const stageIn = (overview?: StakeOverview): DraftStage | undefined =>
     saved && draftStage(saved, overview, sent, pins);

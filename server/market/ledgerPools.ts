@@ -2,9 +2,9 @@ import { XRP, type Token } from "@shared/assets";
 import type { LedgerClient } from "@shared/ledger/client";
 import type { Pool } from "@shared/ledger/exchange";
 import { noneOn } from "@shared/ledger/rpc";
-import { MINUTE, SECOND } from "@shared/time";
+import { MINUTE } from "@shared/time";
 import { createCache, type Cache } from "../cache";
-import { validatedIndex } from "../validatedIndex";
+import { validatedIndexOf } from "../validatedIndex";
 import type { PoolSource } from "./market";
 
 /** Every node keeps at least this many ledgers. */
@@ -14,7 +14,7 @@ const MAX_GUESSES = 6;
 
 /** Pool reserves, now and in the past, from a ledger node. */
 export class LedgerPools implements PoolSource {
-  private readonly latest: Cache<number>;
+  private readonly validatedIndex: () => Promise<number>;
   private readonly anchor: Cache<{ index: number; time: number; pace: number }>;
   private readonly indexAt = createCache<number | undefined>(500);
 
@@ -23,13 +23,13 @@ export class LedgerPools implements PoolSource {
     private readonly archive: LedgerClient,
     now: () => number,
   ) {
-    this.latest = createCache(1, { now, ttl: 10 * SECOND });
+    this.validatedIndex = validatedIndexOf(ledger, now);
     this.anchor = createCache(1, { now, ttl: MINUTE });
   }
 
   async current(token: Token): Promise<Pool | undefined> {
     if (token.currency === XRP.currency) return undefined;
-    const index = await this.latest("index", () => validatedIndex(this.ledger));
+    const index = await this.validatedIndex();
     return this.ledger.pool(token, index).catch(noneOn("issueMalformed", "invalidParams"));
   }
 

@@ -23,10 +23,11 @@ const tokenSymbol = z.pipe(
   ),
   z.transform(([currency, issuer]) => ({ currency, issuer })),
 );
+const marketSymbol = z.union([displayCurrencyField, tokenSymbol]);
 
 function symbolIn(text: unknown): MarketSymbol {
   const fix = "A symbol is XRP, a currency such as USD, or CURRENCY.issuer for a token.";
-  return checked<MarketSymbol>(z.union([displayCurrencyField, tokenSymbol]), text, fix);
+  return checked<MarketSymbol>(marketSymbol, text, fix);
 }
 
 function symbolsIn(list: unknown): MarketSymbol[] {

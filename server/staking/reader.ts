@@ -10,7 +10,7 @@ import { redemptionsOf } from "@shared/staking/redemption";
 import { shareValue, type SharePrice } from "@shared/staking/vault";
 import { boundaries, fromSeconds, HOUR, MINUTE, SECOND, toSeconds } from "@shared/time";
 import { createCache, type Cache } from "../cache";
-import { validatedIndex } from "../validatedIndex";
+import { validatedIndexOf } from "../validatedIndex";
 import { isForbidden, readAccount } from "./account";
 import { together, type Flare, type Head } from "./flare";
 import { Histories } from "./histories";
@@ -25,7 +25,7 @@ const CHART_POINTS = 40;
 /** Gathers the readings from which shared/staking works out a wallet's positions. */
 export class StakeReader {
   private readonly heads: Cache<Head>;
-  private readonly ledgerHealth: Cache<number>;
+  private readonly validatedIndex: () => Promise<number>;
   private readonly protocols = createCache<Protocol>(8);
   private readonly accounts = createCache<Address>(10_000);
   private readonly prices = createCache<SharePrice>(5_000);
@@ -41,7 +41,7 @@ export class StakeReader {
     private readonly now: () => number,
   ) {
     this.heads = createCache(1, { now, ttl: SECOND });
-    this.ledgerHealth = createCache(1, { now, ttl: 10 * SECOND });
+    this.validatedIndex = validatedIndexOf(ledger, now);
     this.histories = new Histories(ledger);
     this.payouts = new Payouts(now);
   }
@@ -63,7 +63,7 @@ export class StakeReader {
       protocol: this.protocol(view.head),
       account: reading,
       history: this.histories.read(address, async () => (await reading).deployed),
-      health: this.ledgerHealth("index", () => validatedIndex(this.ledger)),
+      health: this.validatedIndex(),
     });
     const { payments } = history;
 

@@ -18,3 +18,8 @@ export function causeOf(resultCode = ""): string {
   if (resultCode.startsWith("tem")) return "The node found it malformed";
   return Object.hasOwn(CAUSES, resultCode) ? String(CAUSES[resultCode]) : "The ledger refused it";
 }
+
+/** Why a transaction failed, and what that cost. */
+export function describeFailure(resultCode: string | undefined, feeSpent: boolean): string {
+  return `${causeOf(resultCode)}. ${feeSpent ? "Only the network fee was spent." : "Nothing was spent."}`;
+}

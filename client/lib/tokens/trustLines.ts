@@ -1,12 +1,16 @@
 import { TrustSetFlags, type TrustSet } from "xrpl";
 import { Decimal } from "@shared/amounts";
 import type { Token } from "@shared/assets";
+import type { TrustLine } from "@shared/ledger/accounts";
 import { accept, refuse } from "@shared/result";
 import { assetIdentifier } from "../format/assets";
 import type { Plan } from "../payments/plan";
 import { lineOf } from "./transfer";
 
 export const DEFAULT_LIMIT = "1000000000";
+
+/** A negative balance is what the wallet has issued, not what it holds. */
+export const isHeld = ({ balance }: TrustLine): boolean => !/^-|^0$/.test(balance);
 
 function trustSet(
   Account: string,

@@ -16,6 +16,7 @@ import { useUi } from "@/hooks/ui/useUi";
 import { useActivity } from "@/hooks/useActivity";
 import { useErrand } from "@/hooks/useErrand";
 import { usePayouts } from "@/hooks/useStaking";
+import { describeFailure } from "@/lib/payments/results";
 import { useCounterpartyName } from "./ActivityItem";
 import { changeText, changeTone, describeRow, mainChange } from "./describeRow";
 
@@ -34,7 +35,7 @@ export function TransactionScreen(): ReactElement {
   const opened = useErrand("Transaction").input;
   const row = useActivity().rows?.find(({ hash }) => hash === opened.hash) ?? opened;
   const name = useCounterpartyName(row);
-  const { icon, tone, title, detail } = describeRow(row, format, name, usePayouts().has(row.hash));
+  const { icon, tone, title } = describeRow(row, format, name, usePayouts().has(row.hash));
   const main = mainChange(row);
   const issuer = main?.asset.issuer;
 
@@ -46,10 +47,7 @@ export function TransactionScreen(): ReactElement {
         {main && <Hero tone={changeTone(main)}>{changeText(main, format.amount, format)}</Hero>}
       </Column>
       {row.status === "failed" && (
-        <Notice
-          tone="caution"
-          text={`${detail}. ${row.fee > 0n ? "Only the network fee was spent." : "Nothing was spent."}`}
-        />
+        <Notice tone="caution" text={describeFailure(row.resultCode, row.fee > 0n)} />
       )}
       {Boolean(row.counterparty ?? issuer) && (
         <Card>

@@ -4,6 +4,7 @@ import { Column, Frame, Inline } from "@/components";
 import { SIZE, SPACE } from "@/constants/theme";
 import { useIsWide } from "@/hooks/ui/useUi";
 import { useLines, usePrices } from "@/hooks/useTokens";
+import { isHeld } from "@/lib/tokens/trustLines";
 import { RecentActivity } from "../activity/RecentActivity";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { StakedCard } from "../staking/StakedCard";
@@ -17,10 +18,7 @@ import { XrpCard } from "./XrpCard";
 export function HomeScreen(): ReactElement {
   const wide = useIsWide();
   const lines = useLines().data?.items;
-  const held = useMemo(
-    () => (lines ?? []).filter(({ balance }) => !/^-|^0$/.test(balance)),
-    [lines],
-  );
+  const held = useMemo(() => (lines ?? []).filter(isHeld), [lines]);
   const prices = usePrices(held.map(({ token }) => token));
 
   const summary = (

@@ -18,6 +18,7 @@ import { useMask } from "@/hooks/useMask";
 import { useLines, type Prices } from "@/hooks/useTokens";
 import { useRefresh } from "@/hooks/useWalletSync";
 import { count, UNKNOWN } from "@/lib/format";
+import { assetKey } from "@shared/assets";
 import type { TrustLine } from "@shared/ledger/accounts";
 import { LIMITS } from "@shared/limits";
 import { AssetRow } from "../tokens/AssetRow";
@@ -59,7 +60,7 @@ export function TokenList({ held, prices, above, below }: Props): ReactElement {
   return (
     <List
       data={items}
-      keyExtractor={({ token }) => token.currency + token.issuer}
+      keyExtractor={({ token }) => assetKey(token)}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       ListEmptyComponent={empty}

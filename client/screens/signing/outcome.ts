@@ -3,7 +3,7 @@ import type { Tone } from "@/constants/theme";
 import type { Format } from "@/lib/format";
 import type { Intent } from "@/lib/payments/intent";
 import { isInFlight, type OutboxEntry } from "@/lib/payments/outboxEntry";
-import { causeOf } from "@/lib/payments/results";
+import { describeFailure } from "@/lib/payments/results";
 
 function successText(intent: Intent, { effect }: OutboxEntry): string {
   if (intent.kind === "stake")
@@ -24,7 +24,7 @@ export function describeOutcome(
   if (status === "validated")
     return { icon: "check", tone: "good", title: "Validated", text: successText(intent, entry) };
   if (status === "failed") {
-    const text = `${causeOf(resultCode)}. ${effect ? "Only the network fee was spent." : "Nothing was spent."}`;
+    const text = describeFailure(resultCode, Boolean(effect));
     return { icon: "x", tone: "danger", title: "Failed", text };
   }
   if (status === "unknown") {

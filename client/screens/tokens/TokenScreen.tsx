@@ -10,7 +10,7 @@ import { useSendPlan } from "@/hooks/useSendPlan";
 import { useLine, useWorth } from "@/hooks/useTokens";
 import { UNKNOWN } from "@/lib/format";
 import { describeProblem } from "@/lib/payments/problems";
-import { removeLinePlan } from "@/lib/tokens/trustLines";
+import { isHeld, removeLinePlan } from "@/lib/tokens/trustLines";
 import type { ScreenProps } from "@/navigation/types";
 import { isToken, sameAsset, xrpAmount } from "@shared/assets";
 import type { TrustLine } from "@shared/ledger/accounts";
@@ -19,7 +19,8 @@ import { ReviewButton } from "../common/ReviewButton";
 import { IssuerCard } from "./IssuerCard";
 import { PricePanel } from "./PricePanel";
 
-function LineActions({ line: { token, balance } }: { line: TrustLine }): ReactElement {
+function LineActions({ line }: { line: TrustLine }): ReactElement {
+  const { token, balance } = line;
   const navigation = useNavigation();
   const review = useReview(balance);
   const planFor = useSendPlan();
@@ -37,7 +38,7 @@ function LineActions({ line: { token, balance } }: { line: TrustLine }): ReactEl
         plan={balance === "0" && removeLinePlan(token)}
         hint="To remove the line, first send, move or return its balance."
       />
-      {!/^-|^0$/.test(balance) && (
+      {isHeld(line) && (
         <Button
           kind="text"
           label="Return the balance to the issuer"
